@@ -1,0 +1,110 @@
+import type { SavedLocation } from '@/domain/location';
+import { type Instant, isOlderThan, MINUTE_MS, SECOND_MS } from '@/domain/time';
+
+import { withTimeout } from '../asyncTools';
+import { type AlertFeedName, ALERTS_MAX_AGE_MS, selectCurrentFeed } from '../selectors/alerts';
+import { selectCache, selectMarineGridUrl, selectRequests } from '../selectors/locations';
+import type { CacheName } from '../state';
+import type { StoreContext } from '../StoreContext';
+import { refreshAlertFeed } from './refreshAlerts';
+import { refreshForecast } from './refreshForecast';
+import { refreshObservations } from './refreshObservations';
+import { refreshMarineForecast, refreshWaterDetection } from './refreshWater';
+
+const FORECAST_MAX_AGE_MS = 30 * MINUTE_MS;
+// How long a refresh waits for stations once the rest has loaded. A later answer is still stored.
+const OBSERVATIONS_TIMEOUT_MS = 2 * SECOND_MS;
+
+/** `due` respects cache ages, `all` bypasses them, and `alerts` loads the alert feeds alone. */
+export type RefreshScope = 'due' | 'all' | 'alerts';
+
+interface Refresh {
+  context: StoreContext;
+  location: SavedLocation;
+  scope: RefreshScope;
+}
+
+function isDue(
+  { context, location, scope }: Refresh,
+  name: CacheName,
+  fetchedAt: Instant | undefined,
+): boolean {
+  const isAlertFeed = name === 'landAlerts' || name === 'marineAlerts';
+  if (scope !== 'due') return scope === 'all' || isAlertFeed;
+  if (fetchedAt === undefined || selectRequests(context.getState(), location)[name]?.failure) return true;
+  return isOlderThan(fetchedAt, isAlertFeed ? ALERTS_MAX_AGE_MS : FORECAST_MAX_AGE_MS, Date.now());
+}
+
+async function loadForecast(refresh: Refresh): Promise<void> {
+  const { forecast } = selectCache(refresh.context.getState(), refresh.location);
+  const gridFetchedAt = forecast?.source === 'grid' ? forecast.fetchedAt : undefined;
+  if (isDue(refresh, 'forecast', gridFetchedAt) || !hasCell(refresh))
+    await refreshForecast(refresh.context, refresh.location);
+}
+
+async function loadAlertFeed(refresh: Refresh, name: AlertFeedName): Promise<void> {
+  const feed = selectCurrentFeed(refresh.context.getState(), refresh.location, name);
+  if (isDue(refresh, name, feed?.fetchedAt)) await refreshAlertFeed(refresh.context, refresh.location, name);
+}
+
+async function loadMarineSources(refresh: Refresh): Promise<void> {
+  const { context, location } = refresh;
+  const gridUrl = selectMarineGridUrl(context.getState(), location);
+  const isGridDue = isDue(
+    refresh,
+    'marineForecast',
+    selectCache(context.getState(), location).marineForecast?.fetchedAt,
+  );
+  await Promise.all([
+    loadAlertFeed(refresh, 'marineAlerts'),
+    gridUrl && isGridDue && refreshMarineForecast(context, location, gridUrl),
+  ]);
+}
+
+/** Probing waits for `forecastLoad`, so that it never delays the first rating. */
+async function loadWater(
+  refresh: Refresh,
+  forecastLoad: Promise<void>,
+  landAlertsLoad: Promise<void>,
+): Promise<void> {
+  const { context, location } = refresh;
+  const { water } = selectCache(context.getState(), location);
+  // An expired detection still serves this refresh.
+  if (water) await loadMarineSources(refresh);
+  if (water && (water.expiresAt > Date.now() || refresh.scope === 'alerts')) return;
+
+  await forecastLoad;
+  await refreshWaterDetection(context, location);
+  await landAlertsLoad;
+  const detected = selectCache(context.getState(), location).water;
+  if (detected === water) return;
+  await Promise.all([
+    detected?.landPoint && refreshAlertFeed(context, location, 'landAlerts'),
+    loadMarineSources({ ...refresh, scope: 'all' }),
+  ]);
+}
+
+async function loadObservations(refresh: Refresh, forecastLoad: Promise<void>): Promise<void> {
+  const { context, location } = refresh;
+  if (!hasCell(refresh)) await forecastLoad;
+  const { observations } = selectCache(context.getState(), location);
+  if (isDue(refresh, 'observations', observations?.fetchedAt)) await refreshObservations(context, location);
+}
+
+function hasCell({ context, location }: Refresh): boolean {
+  return selectCache(context.getState(), location).cell !== undefined;
+}
+
+/** Loads the sources of `location` in parallel. Each is stored as it arrives, and each fails alone. */
+export async function refreshSources(
+  context: StoreContext,
+  location: SavedLocation,
+  scope: RefreshScope,
+): Promise<void> {
+  const refresh = { context, location, scope };
+  const forecastLoad = loadForecast(refresh);
+  const landAlertsLoad = loadAlertFeed(refresh, 'landAlerts');
+  const observationsLoad = loadObservations(refresh, forecastLoad);
+  await Promise.all([forecastLoad, landAlertsLoad, loadWater(refresh, forecastLoad, landAlertsLoad)]);
+  await withTimeout(observationsLoad, OBSERVATIONS_TIMEOUT_MS);
+}

@@ -1,0 +1,125 @@
+import { findStaleSince, listOutlookDays, type MarineForecastCache } from '@/domain/forecast';
+import type { SavedLocation } from '@/domain/location';
+import {
+  type CurrentPressure,
+  getCurrentPressure,
+  isWindRecent,
+  type MeasuredWind,
+} from '@/domain/observations';
+import { type HourSlot, type RatedDay, rateDay } from '@/domain/rateForecast';
+import type { RatingContext } from '@/domain/rateHour';
+import { floorToHour, type Instant } from '@/domain/time';
+
+import type { AppData, FailureKind } from '../state';
+import { selectAlerts } from './alerts';
+import { selectCache, selectMarineGridUrl, selectRequests } from './locations';
+import { memoizeByLocation } from './memoize';
+
+export const UPCOMING_HOUR_COUNT = 12;
+
+export interface RatedForecast {
+  /** Seven local days from today, with or without a forecast. */
+  days: RatedDay[];
+  /** Every hour of `days`. */
+  slots: HourSlot[];
+  /** Twelve hours from the current one. */
+  upcomingSlots: HourSlot[];
+  currentHourStart: Instant;
+  /** Some hour from the current one on has a forecast. */
+  hasForecast: boolean;
+  /** Set when ratings must be shown grey and marked stale. */
+  staleSince: Instant | null;
+}
+
+export interface ForecastStatus {
+  fetchedAt: Instant | null;
+  isRefreshing: boolean;
+  failure: FailureKind | null;
+  /** The hours come from the hourly text alone. */
+  isLimited: boolean;
+  /** An open launch's marine cell failed to load, or its cached hours are stale. */
+  isWaterUnchecked: boolean;
+}
+
+function selectMarineForecast(state: AppData, location: SavedLocation): MarineForecastCache | null {
+  return selectMarineGridUrl(state, location) ? (selectCache(state, location).marineForecast ?? null) : null;
+}
+
+function selectMeasuredWind(state: AppData, location: SavedLocation): MeasuredWind | null {
+  const wind = selectCache(state, location).observations?.wind;
+  return wind && isWindRecent(wind, state.now) ? wind : null;
+}
+
+function selectStaleSince(state: AppData, location: SavedLocation): Instant | null {
+  const { forecast } = selectCache(state, location);
+  return forecast ? findStaleSince(forecast, state.now) : null;
+}
+
+function buildRatingContext(state: AppData, location: SavedLocation): RatingContext {
+  return {
+    alerts: selectAlerts(state, location),
+    marineHours: new Map(selectMarineForecast(state, location)?.hours.map((hour) => [hour.time, hour])),
+    waterTempF: location.waterTemperature?.tempF ?? null,
+    isDressedForImmersion: location.isDressedForImmersion,
+    facingDeg: location.facingDeg,
+    measuredWind: selectMeasuredWind(state, location),
+    currentHourStart: floorToHour(state.now),
+  };
+}
+
+/** Ratings are derived here on read, and never stored. */
+export const selectRatedForecast = memoizeByLocation(
+  (state, location) => [
+    state.limits,
+    floorToHour(state.now),
+    selectCache(state, location).forecast,
+    selectMarineForecast(state, location),
+    selectAlerts(state, location),
+    selectMeasuredWind(state, location),
+    selectStaleSince(state, location),
+  ],
+  (state, location): RatedForecast => {
+    const context = buildRatingContext(state, location);
+    const currentHourStart = floorToHour(state.now);
+    const days = listOutlookDays(selectCache(state, location).forecast?.days ?? [], location, state.now).map(
+      (day) => rateDay(day, state.limits, context, state.now),
+    );
+    const slots = days.flatMap((day) => day.slots);
+    return {
+      days,
+      slots,
+      upcomingSlots: slots.filter((slot) => slot.time >= currentHourStart).slice(0, UPCOMING_HOUR_COUNT),
+      currentHourStart,
+      hasForecast: days.some((day) => day.summary.ratedHourCount > 0),
+      staleSince: selectStaleSince(state, location),
+    };
+  },
+);
+
+function selectIsWaterUnchecked(state: AppData, location: SavedLocation): boolean {
+  const { water, marineForecast } = selectCache(state, location);
+  const requests = selectRequests(state, location);
+  if (!water) return location.waterType === 'open' && Boolean(requests.water?.failure);
+  if (!selectMarineGridUrl(state, location)) return false;
+  return (
+    Boolean(requests.marineForecast?.failure) ||
+    (marineForecast !== undefined && findStaleSince(marineForecast, state.now) !== null)
+  );
+}
+
+export function selectForecastStatus(state: AppData, location: SavedLocation): ForecastStatus {
+  const { forecast } = selectCache(state, location);
+  const request = selectRequests(state, location).forecast;
+  return {
+    fetchedAt: forecast?.fetchedAt ?? null,
+    isRefreshing: request?.isPending ?? false,
+    failure: request?.failure ?? null,
+    isLimited: forecast?.source === 'hourly',
+    isWaterUnchecked: selectIsWaterUnchecked(state, location),
+  };
+}
+
+export function selectCurrentPressure(state: AppData, location: SavedLocation): CurrentPressure {
+  const { observations, forecast } = selectCache(state, location);
+  return getCurrentPressure(observations?.pressure ?? null, forecast?.days ?? [], state.now);
+}
