@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING, usePalette } from '@/theme';
+
+import { AppText } from './AppText';
+import { layout } from './layout';
+import { Touchable } from './Touchable';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for a screen reader. */
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  selectedValue: Value | null;
+  onSelect: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  selectedValue,
+  onSelect,
+}: SegmentedControlProps<Value>): ReactElement {
+  const palette = usePalette();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, { backgroundColor: palette.surfaceRaised }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === selectedValue;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onSelect(option.value)}
+            style={[styles.segment, isSelected && { backgroundColor: palette.accent }]}
+          >
+            <AppText
+              variant="detailStrong"
+              color={isSelected ? palette.onAccent : palette.primaryText}
+              style={layout.centerText}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', padding: 2, borderRadius: RADIUS.control + 2 },
+  segment: {
+    flexGrow: 1,
+    minWidth: '30%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+});
