@@ -3,6 +3,7 @@ import { capitalize, getFactorName, joinPhrases, listCauses } from './factorText
 import type { Limits } from './limits';
 import type { HourSlot } from './rateForecast';
 import { listLimitingFactors, type RatedHour } from './rateHour';
+import { isWorseRating } from './rating';
 import { formatTime } from './timeText';
 import { formatPreciseQuantity, type UnitSystem } from './units';
 
@@ -56,5 +57,9 @@ export function buildNowSentence(
 
   const causes = describeLimitingCauses(hour, options);
   if (!change) return `${causes} ${hour.rating} ${span}.`;
-  return `${causes} ${change.rated?.rating ?? 'No forecast'} from ${changeTime}.`;
+  // The forecast missed a measured wind, so it cannot promise when that ends.
+  const isMeasured = listLimitingFactors(hour).some((factor) => factor.kind === 'measuredWind');
+  const isImproving = change.rated !== null && isWorseRating(hour.rating, change.rated.rating);
+  const condition = isMeasured && isImproving ? ' if the wind drops' : '';
+  return `${causes} ${change.rated?.rating ?? 'No forecast'}\u00A0from\u00A0${changeTime}${condition}.`;
 }

@@ -101,9 +101,12 @@ function selectIsWaterUnchecked(state: AppData, location: SavedLocation): boolea
   const requests = selectRequests(state, location);
   if (!water) return location.waterType === 'open' && Boolean(requests.water?.failure);
   if (!selectMarineGridUrl(state, location)) return false;
+  const hasFailed = Boolean(requests.marineForecast?.failure);
+  if (!marineForecast) return hasFailed;
+  // When the land forecast has the same problem, its own notice covers both.
+  const isStale = findStaleSince(marineForecast, state.now) !== null;
   return (
-    Boolean(requests.marineForecast?.failure) ||
-    (marineForecast !== undefined && findStaleSince(marineForecast, state.now) !== null)
+    (hasFailed && !requests.forecast?.failure) || (isStale && selectStaleSince(state, location) === null)
   );
 }
 

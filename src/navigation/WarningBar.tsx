@@ -1,0 +1,83 @@
+import Timer from 'lucide-react-native/icons/timer';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { layout } from '@/components/layout';
+import { RATING_ICONS } from '@/components/RatingPill';
+import { WriteFailureNotice } from '@/components/StorageNotices';
+import { Touchable } from '@/components/Touchable';
+import type { NotificationContent, NotificationTarget } from '@/domain/notifications/notification';
+import { useActions, useAppData } from '@/hooks/useAppStore';
+import { RADIUS, SIZES, SPACING, usePalette } from '@/theme';
+
+interface WarningBarProps {
+  onOpen: (target: NotificationTarget) => void;
+}
+
+function WarningCard({ warning, onOpen }: WarningBarProps & { warning: NotificationContent }): ReactElement {
+  const { dismissWarnings } = useActions();
+  const palette = usePalette();
+  const { title, body, level, target } = warning;
+  const { fill, onFill } =
+    level === 'notice' ? { fill: palette.accent, onFill: palette.onAccent } : palette.tones[level];
+  const Icon = level === 'notice' ? Timer : RATING_ICONS[level];
+  const label = `${title}. ${body}`;
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
+
+  const handleOpen = (): void => {
+    void dismissWarnings();
+    onOpen(target);
+  };
+
+  return (
+    <View style={[styles.card, { backgroundColor: fill }]}>
+      <Touchable label={label} onPress={handleOpen} style={styles.content}>
+        <Icon size={SIZES.iconLarge} color={onFill} />
+        <View style={layout.fill}>
+          <AppText variant="heading" color={onFill}>
+            {title}
+          </AppText>
+          <AppText variant="detailStrong" color={onFill}>
+            {body}
+          </AppText>
+        </View>
+      </Touchable>
+      <IconButton label="Dismiss warning" icon={X} plainColor={onFill} onPress={dismissWarnings} />
+    </View>
+  );
+}
+
+/** Warnings that must be seen on any screen. They take room above it, so they cover nothing. */
+export function WarningBar({ onOpen }: WarningBarProps): ReactElement {
+  const warnings = useAppData((state) => state.warnings);
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { backgroundColor: usePalette().background, paddingTop: insets.top }]}>
+      <ScrollView contentContainerStyle={styles.list}>
+        {warnings.map((warning) => (
+          <WarningCard key={warning.title} warning={warning} onOpen={onOpen} />
+        ))}
+        <WriteFailureNotice />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { maxHeight: '45%' },
+  list: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs, borderRadius: RADIUS.card },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+});

@@ -1,0 +1,3 @@
+export function AddLaunchScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BiteScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LaunchEditorScreen(): null {
+  return null;
+}

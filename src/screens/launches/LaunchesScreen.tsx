@@ -1,0 +1,3 @@
+export function LaunchesScreen(): null {
+  return null;
+}
