@@ -1,0 +1,3 @@
+import type { Shot } from './Shot';
+
+export const LAUNCH_SHOTS: Shot[] = [];

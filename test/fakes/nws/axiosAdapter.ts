@@ -1,0 +1,37 @@
+import { type AxiosAdapter, AxiosError } from 'axios';
+
+import type { NwsHandler } from './protocol';
+
+function waitFor(delayMs: number) {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
+/** Answers axios from `handleRequest` with no socket, and honors its timeout. */
+export function createAxiosAdapter(handleRequest: NwsHandler): AxiosAdapter {
+  return async (config) => {
+    const reply = handleRequest(new URL(config.url ?? ''));
+    const timeoutMs = config.timeout ?? 0;
+    if (reply === 'dropped') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    if (reply === 'timeout' || (reply.delayMs ?? 0) >= timeoutMs) {
+      await waitFor(timeoutMs);
+      throw new AxiosError(`timeout of ${timeoutMs}ms exceeded`, AxiosError.ECONNABORTED, config);
+    }
+    if (reply.delayMs) await waitFor(reply.delayMs);
+
+    const response = {
+      status: reply.status,
+      statusText: '',
+      data: reply.body,
+      headers: reply.headers ?? {},
+      config,
+    };
+    if (config.validateStatus?.(reply.status)) return response;
+    throw new AxiosError(
+      `Request failed with status code ${reply.status}`,
+      AxiosError.ERR_BAD_RESPONSE,
+      config,
+      null,
+      response,
+    );
+  };
+}
