@@ -1,19 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
-import path from 'node:path';
 import { setTimeout as waitFor } from 'node:timers/promises';
 
-const START_TIMEOUT_MS = 120_000;
+import { EXPO_CLI_PATH, OFFLINE_EXPO_OPTIONS } from '../scripts/expoCli';
 
-// With these, Expo contacts no outside host and opens no window.
-const OFFLINE_ENVIRONMENT = {
-  CI: '1',
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
-  EXPO_NO_WEB_SETUP: '0',
-};
+const START_TIMEOUT_MS = 120_000;
 
 export interface DevServer {
   origin: string;
@@ -34,10 +26,9 @@ export async function startDevServer(extraArguments: string[] = []): Promise<Dev
   const origin = `http://localhost:${port}`;
   const expo = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', 'dev', '--port', String(port), ...extraArguments],
+    [EXPO_CLI_PATH, 'start', 'dev', '--port', String(port), ...extraArguments],
     {
-      cwd: path.join(__dirname, '..'),
-      env: { ...process.env, ...OFFLINE_ENVIRONMENT },
+      ...OFFLINE_EXPO_OPTIONS,
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
