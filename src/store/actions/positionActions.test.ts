@@ -1,0 +1,158 @@
+import { offsetCoordinates } from '@/domain/geo';
+import { PLACES } from '@test/fakes/FakeZipResolver';
+import { seedGpsLocation } from '@test/fakes/scenarios/locationScenarios';
+import { createTestStore, getActiveLocation, settle } from '@test/support/testWorld';
+
+import { selectIsOutsideUs } from '../selectors/alerts';
+
+const PARIS = { lat: 48.85, lon: 2.35 };
+
+async function createGpsStore(newPosition) {
+  const world = await createTestStore({ seed: seedGpsLocation });
+  world.services.location.position = newPosition;
+  return world;
+}
+
+describe('the first fix', () => {
+  it('is rounded to 3 decimals and named after the nearest ZIP', async () => {
+    const { services, store } = await createTestStore({ seed: null });
+    services.location.position = { lat: 38.978456, lon: -76.492234 };
+
+    await settle(store.actions.selectCurrentPosition());
+
+    expect(getActiveLocation(store)).toMatchObject({
+      lat: 38.978,
+      lon: -76.492,
+      zip: '21401',
+      name: 'Annapolis, MD',
+      source: 'gps',
+    });
+  });
+
+  it('gives up after 10 seconds', async () => {
+    const { store } = await createTestStore({ scenario: 'gps-timeout' });
+    const startedAt = Date.now();
+
+    const failure = await settle(store.actions.selectCurrentPosition());
+
+    expect([failure, Date.now() - startedAt]).toEqual(['unavailable', 10_000]);
+  });
+
+  it('is saved with no connection', async () => {
+    const { services, store } = await createTestStore({ seed: null });
+    services.nws.failWith('dropped');
+
+    await settle(store.actions.selectCurrentPosition());
+
+    expect(getActiveLocation(store).zip).toBe('21401');
+  });
+
+  it('takes its name from NWS when no ZIP is within 100 miles', async () => {
+    const { services, store } = await createTestStore({ seed: null });
+    services.location.position = { lat: 67.9, lon: -152 };
+
+    await settle(store.actions.selectCurrentPosition());
+
+    expect(getActiveLocation(store)).toMatchObject({ lat: 67.9, zip: null });
+  });
+});
+
+describe('outside the US', () => {
+  it('uses the nearest ZIP within 25 miles', async () => {
+    const { store } = await createTestStore({ scenario: 'near-border' });
+
+    await settle(store.actions.selectCurrentPosition());
+
+    expect(getActiveLocation(store)).toMatchObject({
+      zip: '98281',
+      lat: PLACES.pointRoberts.lat,
+      outsideUsFix: { lat: 49.17, lon: -123.14 },
+    });
+  });
+
+  it('saves no location when the nearest ZIP is over 25 miles away', async () => {
+    const { services, store } = await createTestStore({ scenario: 'near-border' });
+    services.location.position = { lat: 49.7, lon: -123.15 };
+
+    const failure = await settle(store.actions.selectCurrentPosition());
+
+    expect([failure, store.getState().locations.saved]).toEqual(['outsideUs', []]);
+  });
+
+  it('keeps the saved location and marks it', async () => {
+    const { services, store } = await createGpsStore(PARIS);
+    services.nws.isCovered = ({ lon }) => lon < 0;
+
+    await settle(store.actions.handleForeground());
+
+    expect(getActiveLocation(store).zip).toBe('21401');
+    expect(selectIsOutsideUs(store.getState(), getActiveLocation(store))).toBe(true);
+  });
+});
+
+describe('on return to the foreground', () => {
+  it.each([
+    [0.8, false],
+    [1.2, true],
+  ])('after a move of %d km, switching is %s', async (distanceKm, expected) => {
+    const { store } = await createGpsStore(offsetCoordinates(PLACES.annapolis, 0, distanceKm));
+    const previousId = getActiveLocation(store).id;
+
+    await settle(store.actions.handleForeground());
+
+    expect(getActiveLocation(store).id !== previousId).toBe(expected);
+  });
+
+  it('keeps the old location until the new forecast has loaded', async () => {
+    const { services, store } = await createGpsStore(PLACES.lothian);
+    services.nws.failWith('dropped');
+
+    await settle(store.actions.handleForeground());
+
+    expect([getActiveLocation(store).zip, store.getState().position.status]).toEqual(['21401', 'moved']);
+  });
+
+  it('keeps the location when permission was withdrawn', async () => {
+    const { services, store } = await createGpsStore(PLACES.lothian);
+    services.location.isPermitted = false;
+
+    await settle(store.actions.handleForeground());
+
+    expect([getActiveLocation(store).zip, store.getState().position.status]).toEqual(['21401', 'denied']);
+  });
+
+  it('keeps the location during a session', async () => {
+    const { store } = await createGpsStore(PLACES.lothian);
+    await settle(store.actions.startSession({ timeoutHours: 3, autoOffSunset: true }));
+
+    await settle(store.actions.handleForeground());
+
+    expect(getActiveLocation(store).zip).toBe('21401');
+  });
+
+  it('keeps a typed ZIP', async () => {
+    const { services, store } = await createTestStore();
+    services.location.position = PLACES.seattle;
+
+    await settle(store.actions.handleForeground());
+
+    expect(getActiveLocation(store).zip).toBe('21401');
+  });
+
+  it.each([
+    ['Lothian', PLACES.lothian, 45],
+    ['Seattle', PLACES.seattle, undefined],
+  ])('carries the water temperature only nearby: %s', async (_, place, expectedF) => {
+    const { store } = await createGpsStore(place);
+    await store.actions.updateLaunch(getActiveLocation(store).id, {
+      waterTemperature: { tempF: 45, enteredAt: Date.now() },
+    });
+
+    await settle(store.actions.handleForeground());
+
+    expect([getActiveLocation(store).zip, getActiveLocation(store).waterTemperature?.tempF]).toEqual([
+      place.zip,
+      expectedF,
+    ]);
+  });
+});
