@@ -1,8 +1,8 @@
 import { getMoonIllumination, getMoonTimes, getPosition, getTimes } from 'suncalc';
 
 import type { Coordinates } from './geo';
-import { getUtcOffsetMs } from './localTime';
-import { containsInstant, DAY_MS, HOUR_MS, type Instant, type Interval, MINUTE_MS } from './time';
+import { getLocalNoon, getUtcOffsetMs } from './localTime';
+import { containsInstant, DAY_MS, type Instant, type Interval, MINUTE_MS } from './time';
 
 export interface Observer extends Coordinates {
   timeZone: string;
@@ -23,11 +23,6 @@ export interface MoonEvent {
 }
 
 const MOON_EVENT_KINDS: MoonEventKind[] = ['rise', 'set', 'transit', 'lowerTransit'];
-
-// A 23- or 25-hour day gains or loses its hour before noon.
-function getLocalNoon(day: Interval): Instant {
-  return day.end - 12 * HOUR_MS;
-}
 
 // suncalc's day is always 24 hours at one offset, so a local day's events can be in its neighbors.
 function computeForAdjacentDays<Result>(

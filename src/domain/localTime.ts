@@ -69,3 +69,8 @@ export function getLocalDayInterval(date: LocalDate, timeZone: string): Interval
     end: getZonedInstant(addLocalDays(date, 1), '00:00', timeZone),
   };
 }
+
+/** `day` is a local day. One of 23 or 25 hours loses or gains its hour before noon. */
+export function getLocalNoon(day: Interval): Instant {
+  return day.end - 12 * HOUR_MS;
+}

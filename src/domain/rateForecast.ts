@@ -25,9 +25,16 @@ export interface HourSlot {
   rated: RatedHour | null;
 }
 
-/** All but the temperatures cover only the hours from the current one on. */
-export interface DaySummary {
+/** Several hours rated together. */
+export interface IntervalRating {
+  /** Of the hours that have a forecast; `null` when none has. */
   worstRating: Rating | null;
+  /** The hours with no forecast. */
+  missingHourCount: number;
+}
+
+/** All but the temperatures cover only the hours from the current one on. */
+export interface DaySummary extends IntervalRating {
   idealHourCount: number;
   ratedHourCount: number;
   incompleteHourCount: number;
@@ -56,12 +63,28 @@ export function findWorstSlotRating(slots: readonly HourSlot[]): Rating | null {
   return findWorstRating(listRatedHours(slots).map((hour) => hour.rating));
 }
 
+/** An hour of `interval` that is outside `slots` counts as missing. */
+export function rateInterval(slots: readonly HourSlot[], interval: Interval): IntervalRating {
+  const slotsWithin = listSlotsWithin(slots, interval);
+  return {
+    worstRating: findWorstSlotRating(slotsWithin),
+    missingHourCount: listHourStarts(interval).length - listRatedHours(slotsWithin).length,
+  };
+}
+
+/** The rating to show for the whole interval: `null` in place of Ideal when an hour is missing. */
+export function getOverallRating({ worstRating, missingHourCount }: IntervalRating): Rating | null {
+  return worstRating === 'Ideal' && missingHourCount > 0 ? null : worstRating;
+}
+
 function summarizeDay(day: DayForecast, slots: readonly HourSlot[], now: Instant): DaySummary {
   const currentHourStart = floorToHour(now);
-  const hours = listRatedHours(slots.filter((slot) => slot.time >= currentHourStart));
+  const remainingSlots = slots.filter((slot) => slot.time >= currentHourStart);
+  const hours = listRatedHours(remainingSlots);
   const temperaturesF = day.hours.map((hour) => hour.tempF);
   return {
     worstRating: findWorstRating(hours.map((hour) => hour.rating)),
+    missingHourCount: remainingSlots.length - hours.length,
     idealHourCount: hours.filter((hour) => hour.rating === 'Ideal').length,
     ratedHourCount: hours.length,
     incompleteHourCount: hours.filter((hour) => hour.isIncomplete).length,

@@ -7,15 +7,26 @@ const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Se
 // Keeps "2 PM" on one line.
 const NO_BREAK_SPACE = '\u00A0';
 
+type DayPeriod = 'AM' | 'PM';
+
+function getDayPeriod(wallClock: Date): DayPeriod {
+  return wallClock.getUTCHours() < 12 ? 'AM' : 'PM';
+}
+
 function formatWallClock(wallClock: Date, showsMinutes: boolean): string {
   const hour = wallClock.getUTCHours();
   const minutes = showsMinutes ? `:${String(wallClock.getUTCMinutes()).padStart(2, '0')}` : '';
-  return `${hour % 12 || 12}${minutes}${NO_BREAK_SPACE}${hour < 12 ? 'AM' : 'PM'}`;
+  return `${hour % 12 || 12}${minutes}${NO_BREAK_SPACE}${getDayPeriod(wallClock)}`;
 }
 
 /** "2:00 PM" */
 export function formatClockTime(time: Instant, timeZone: string): string {
   return formatWallClock(getWallClock(time, timeZone), true);
+}
+
+/** "5:44" when the time is in `impliedPeriod`, otherwise as `formatClockTime`. */
+export function formatShortClockTime(time: Instant, timeZone: string, impliedPeriod: DayPeriod): string {
+  return formatClockTime(time, timeZone).replace(NO_BREAK_SPACE + impliedPeriod, '');
 }
 
 /** "2 PM" on the hour, otherwise "2:30 PM". */
@@ -24,9 +35,16 @@ export function formatTime(time: Instant, timeZone: string): string {
   return formatWallClock(wallClock, wallClock.getUTCMinutes() !== 0);
 }
 
-/** "10 AM – 1 PM" */
-export function formatInterval(interval: Interval, timeZone: string): string {
-  return `${formatTime(interval.start, timeZone)} – ${formatTime(interval.end, timeZone)}`;
+/** "10 AM – 1 PM", or "10 AM – Sun 1 PM" when it lasts a day or more. */
+export function formatInterval({ start, end }: Interval, timeZone: string): string {
+  const endText = end - start < DAY_MS ? formatTime(end, timeZone) : formatDatedTime(end, timeZone, start);
+  return `${formatTime(start, timeZone)} – ${endText}`;
+}
+
+/** "6:10 – 8:10 AM" or "11:30 AM – 1:30 PM", for an interval of a few hours. */
+export function formatClockInterval({ start, end }: Interval, timeZone: string): string {
+  const endPeriod = getDayPeriod(getWallClock(end, timeZone));
+  return `${formatShortClockTime(start, timeZone, endPeriod)} – ${formatClockTime(end, timeZone)}`;
 }
 
 /** "Friday" */
@@ -43,6 +61,11 @@ export function formatShortWeekday(date: LocalDate): string {
 export function formatMonthAndDay(date: LocalDate): string {
   const utcDate = new Date(date);
   return `${MONTH_NAMES[utcDate.getUTCMonth()]} ${utcDate.getUTCDate()}`;
+}
+
+/** "Friday, May 28" */
+export function formatLongDate(date: LocalDate): string {
+  return `${formatWeekday(date)}, ${formatMonthAndDay(date)}`;
 }
 
 /** "Today", "Tomorrow" or "Friday". */
@@ -71,6 +94,15 @@ export function formatZoneAbbreviation(time: Instant, timeZone: string): string 
     time,
   );
   return text.split(/\s/).pop() ?? '';
+}
+
+/** "2 PM", or "1 AM EDT" and "1 AM EST" for the hour that a 25-hour day repeats. */
+export function formatUnambiguousHour(hourStart: Instant, timeZone: string): string {
+  const text = formatTime(hourStart, timeZone);
+  const isRepeated = [hourStart - HOUR_MS, hourStart + HOUR_MS].some(
+    (adjacentHour) => formatTime(adjacentHour, timeZone) === text,
+  );
+  return isRepeated ? `${text} ${formatZoneAbbreviation(hourStart, timeZone)}` : text;
 }
 
 /** "1 hour", "3 hours" */
