@@ -140,6 +140,11 @@ export const ARTWORK_COLORS = {
   dawnWater: '#2A82A8',
   sun: '#FFD87A',
   figure: '#FFFFFF',
+  nightGradient: ['#17356B', '#0B1A3A'],
+  onNight: '#FFFFFF',
+  moonLit: '#F5EFD8',
+  moonShadow: '#33456E',
+  moonMaria: '#0B1A3A',
 } as const;
 
 /** `color` is `#RRGGBB`, and `opacity` is from 0 to 1. */

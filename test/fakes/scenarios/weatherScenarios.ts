@@ -60,4 +60,25 @@ export const WEATHER_SCENARIOS: Scenario[] = [
     configure: configureSampleWeather,
     seed: (store) => seedLaunch(store, PLACES.utqiagvik),
   },
+  {
+    name: 'southern',
+    title: 'Pago Pago, south of the equator, in knots',
+    configure: configureSampleWeather,
+    async seed(store) {
+      await store.actions.updatePreferences({ units: 'knots' });
+      await seedLaunch(store, PLACES.pagoPago);
+    },
+  },
+  {
+    name: 'windy-days',
+    title: 'Too windy for the next three days',
+    configure: ({ nws }) =>
+      (nws.getWeather = ({ hourOffset }) =>
+        hourOffset < 90 ? { windMph: 21, gustMph: 33 } : { windMph: 11, gustMph: 14 }),
+  },
+  {
+    name: 'short-forecast',
+    title: 'A calm forecast that ends early',
+    configure: ({ nws }) => (nws.getWeather = ({ hourOffset }) => (hourOffset < 52 ? {} : null)),
+  },
 ];
