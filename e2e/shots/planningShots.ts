@@ -77,7 +77,14 @@ const DAY_SHOTS: Shot[] = [
   },
   { name: 'day-metric', scenario: 'metric-long-name', readyText: 'Wind, km/h' },
   { name: 'day-knots', scenario: 'southern', act: openDay('Thursday'), readyText: 'Wind, kt' },
-  { name: 'day-heat', scenario: 'heat', readyText: 'Every daylight hour' },
+  {
+    name: 'day-heat',
+    scenario: 'heat',
+    act: runSteps(openDay('Today'), (page) =>
+      page.getByRole('slider', { name: /^Wind chart/ }).click({ position: { x: 1, y: 60 } }),
+    ),
+    readyText: 'Not rated',
+  },
   { name: 'day-cold', scenario: 'cold-fog', readyText: 'Caution 50' },
   { name: 'day-incomplete', scenario: 'incomplete', readyText: 'Incomplete data' },
   { name: 'day-no-forecast', scenario: 'short-forecast', act: openDay('Monday'), readyText: "isn't rated" },

@@ -16,7 +16,9 @@ const { nightGradient, onNight } = ARTWORK_COLORS;
 function listNotes({ reasons, pressureChangeMb }: BiteDay): string[] {
   return [
     ...(reasons.length === 0 ? ['Nothing earns a point.'] : []),
-    ...(pressureChangeMb === null ? ['No pressure data: scored from moon and light only.'] : []),
+    ...(pressureChangeMb === null
+      ? ['No pressure data for this day, so the score is from moon and light only.']
+      : []),
   ];
 }
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { ListCard } from '@/components/Card';
+import { ListCard, SectionCaption } from '@/components/Card';
 import {
   describeIntervalRating,
   IntervalRatingPill,
@@ -112,11 +112,14 @@ interface SolunarWindowsProps extends Omit<WindowRowProps, 'window'> {
 
 export function SolunarWindows({ windows, ...rowProps }: SolunarWindowsProps): ReactElement {
   return (
-    <ListCard>
-      {windows.map((window) => (
-        <WindowRow key={`${window.event} ${window.start}`} window={window} {...rowProps} />
-      ))}
-    </ListCard>
+    <>
+      <SectionCaption>Bite times · paddling rating</SectionCaption>
+      <ListCard>
+        {windows.map((window) => (
+          <WindowRow key={`${window.event} ${window.start}`} window={window} {...rowProps} />
+        ))}
+      </ListCard>
+    </>
   );
 }
 

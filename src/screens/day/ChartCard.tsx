@@ -66,7 +66,7 @@ export function ChartCard({ chart, slots, timeZone, cursor, timeText }: ChartCar
         </View>
       </View>
       <CursorArea
-        testID={`${chart.id}-chart-drag`}
+        testID={`${chart.id}-chart`}
         label={chart.summary}
         valueText={`${timeText}: ${describeReading(chart.primary, index)}, ${describeReading(chart.secondary, index)}`}
         cursor={cursor}

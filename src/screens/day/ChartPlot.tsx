@@ -108,7 +108,13 @@ function LimitLabel({ limit, y, width }: { limit: LimitLine; y: number; width: n
   return (
     <>
       {/* An outline in the card's color keeps the label readable where a curve crosses it. */}
-      <SvgText {...textProps} stroke={palette.surface} strokeWidth={4} strokeLinejoin="round">
+      <SvgText
+        {...textProps}
+        fill={palette.surface}
+        stroke={palette.surface}
+        strokeWidth={4}
+        strokeLinejoin="round"
+      >
         {limit.label}
       </SvgText>
       <SvgText {...textProps} fill={palette.tones[limit.rating].text}>
@@ -134,7 +140,7 @@ export const ChartPlot = memo(function ChartPlot({ chart, slots, timeZone, width
 
   return (
     <Svg width={AXIS_WIDTH + width} height={CHART_HEIGHT} style={styles.plot}>
-      <G transform={`translate(${AXIS_WIDTH})`}>
+      <G transform={`translate(${AXIS_WIDTH} 0)`}>
         <Grid axis={axis} slots={slots} timeZone={timeZone} scale={scale} width={width} />
         <Path d={buildAreaPath(primary.values, scale)} fill={palette.accent} fillOpacity={0.12} />
         {limitLines.map(({ rating, value }) => (

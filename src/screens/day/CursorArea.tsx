@@ -16,7 +16,7 @@ const DRAG_THRESHOLD = 8;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface CursorAreaProps {
-  /** Names the drag gesture for tests. */
+  /** The prefix of the test ID of each gesture. */
   testID: string;
   /** The spoken summary. */
   label: string;
@@ -43,7 +43,7 @@ export function CursorArea({
   const gesture = useMemo(() => {
     const moveToTouch = ({ x }: { x: number }): void => moveTo(Math.floor((x / width) * slotCount));
     const drag = Gesture.Pan()
-      .withTestId(testID)
+      .withTestId(`${testID}-drag`)
       .enabled(width > 0)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
@@ -51,6 +51,7 @@ export function CursorArea({
       .onStart(moveToTouch)
       .onUpdate(moveToTouch);
     const tap = Gesture.Tap()
+      .withTestId(`${testID}-tap`)
       .enabled(width > 0)
       .maxDistance(DRAG_THRESHOLD)
       .runOnJS(true)

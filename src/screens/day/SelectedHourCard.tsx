@@ -66,7 +66,7 @@ export function SelectedHourCard({
         </View>
       </Touchable>
       <CursorArea
-        testID="hour-bar-drag"
+        testID="hour-bar"
         label="Hourly ratings"
         valueText={`${timeText}: ${describeRating(rating, isStale)}. ${causes}`}
         cursor={cursor}

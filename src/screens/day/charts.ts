@@ -83,7 +83,9 @@ function describeRange(name: string, baseValues: BaseValues, quantity: Quantity,
 export function buildWindChart(slots: readonly HourSlot[], limits: Limits, units: UnitSystem): Chart {
   const windsMph = slots.map(({ rated }) => rated?.windMph ?? null);
   const gustsMph = slots.map(({ rated }) => rated?.gustMph ?? null);
-  const gustLimits = buildLimitLines(limits.gustCaution, limits.gustAvoid, 'speed', units);
+  const gustLimits = [limits.gustCaution, limits.gustAvoid].map((limit) =>
+    formatNumber(limit, 'speed', units),
+  );
   return {
     id: 'wind',
     title: 'Wind',
@@ -97,7 +99,7 @@ export function buildWindChart(slots: readonly HourSlot[], limits: Limits, units
     primary: buildSeries('Wind', windsMph, 'speed', units),
     secondary: buildSeries('Gusts', gustsMph, 'speed', units),
     limitLines: buildLimitLines(limits.windCaution, limits.windAvoid, 'speed', units),
-    note: `Limits are for wind. Gusts: ${gustLimits.map(({ label }) => label).join(', ')}.`,
+    note: `Dashed: wind limits. Gust limits: ${gustLimits.join(' and ')}.`,
   };
 }
 
@@ -125,6 +127,6 @@ export function buildTemperatureChart(slots: readonly HourSlot[], limits: Limits
       ...buildLimitLines(limits.coldCaution, limits.coldAvoid, 'temperature', units),
       ...buildLimitLines(limits.heatCaution, limits.heatAvoid, 'temperature', units),
     ].filter(({ value }) => value >= axis.minimum && value <= axis.maximum),
-    note: 'Limits are for the feels-like temperature.',
+    note: 'Dashed: feels-like limits.',
   };
 }

@@ -26,7 +26,7 @@ export function OutlookScreen(): ReactElement {
   return (
     <Screen
       isTab
-      header={<TabHeader title="Outlook" subtitle={`${location.name} · ${OUTLOOK_DAY_COUNT} days`} />}
+      header={<TabHeader title="Outlook" subtitle={`${location.name} · ${OUTLOOK_DAY_COUNT}\u00A0days`} />}
       onRefresh={refreshActiveLocation}
     >
       {forecast.hasForecast ? (

@@ -42,7 +42,7 @@ export function TripLengthButton({ color }: TripLengthButtonProps): ReactElement
       {isSheetOpen && (
         <Sheet
           title="Trip length"
-          subtitle="Skeg finds the earliest daylight stretch this long with no Avoid and the fewest Caution hours."
+          subtitle="The best window is in daylight, with no Avoid and the fewest Caution hours."
           onClose={closeSheet}
         >
           <TripHoursCard
