@@ -10,7 +10,7 @@ export const BITE_SCORES = ['Poor', 'Fair', 'Good', 'Excellent'] as const;
 
 export type BiteScore = (typeof BITE_SCORES)[number];
 
-export type SolunarKind = 'major' | 'minor';
+type SolunarKind = 'major' | 'minor';
 
 export interface SolunarWindow extends Interval {
   kind: SolunarKind;
@@ -18,7 +18,7 @@ export interface SolunarWindow extends Interval {
   event: MoonEventKind;
 }
 
-export interface BiteReason {
+interface BiteReason {
   name: string;
   points: number;
 }

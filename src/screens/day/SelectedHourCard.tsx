@@ -54,15 +54,17 @@ export function SelectedHourCard({
           <AppText variant={isCompact ? 'heading' : 'value'}>{timeText}</AppText>
           <RatingPill rating={rating} isStale={isStale} />
         </View>
-        <View style={layout.tightRow}>
-          {/* One line, so that the charts do not move during a drag. Hour Detail has the rest. */}
-          <AppText variant="detail" isSecondary numberOfLines={1} style={layout.fill}>
+        <View style={!isCompact && layout.row}>
+          {/* One line, so that the charts do not move during a drag. The hour's row has the rest. */}
+          <AppText variant="detail" isSecondary numberOfLines={1} style={!isCompact && layout.fill}>
             {causes}
           </AppText>
-          <AppText variant="detailStrong" color={palette.accent}>
-            Details
-          </AppText>
-          <ChevronRight size={SIZES.iconSmall} color={palette.accent} />
+          <View style={layout.tightRow}>
+            <AppText variant="detailStrong" color={palette.accent}>
+              Details
+            </AppText>
+            <ChevronRight size={SIZES.iconSmall} color={palette.accent} />
+          </View>
         </View>
       </Touchable>
       <CursorArea
