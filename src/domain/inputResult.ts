@@ -17,3 +17,7 @@ export function normalizeTypedText(text: string): string {
     .replace(/[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '')
     .trim();
 }
+
+export function getInputError(result: InputResult<unknown>): string | null {
+  return result.isValid ? null : result.message;
+}

@@ -18,6 +18,10 @@ export const limitsSchema = z.object({
 /** In mph, percent, °F and feet, whatever the unit setting. */
 export type Limits = z.infer<typeof limitsSchema>;
 
+export type LimitName = keyof Limits;
+
+export const LIMIT_NAMES = limitsSchema.keyof().options;
+
 export const DEFAULT_LIMITS: Limits = {
   windCaution: 10,
   windAvoid: 15,
@@ -32,3 +36,7 @@ export const DEFAULT_LIMITS: Limits = {
   waveCaution: 2,
   waveAvoid: 3,
 };
+
+export function areLimitsEqual(first: Limits, second: Limits): boolean {
+  return LIMIT_NAMES.every((name) => first[name] === second[name]);
+}

@@ -77,3 +77,27 @@ export function createSavedLocation(
     facingDeg: null,
   };
 }
+
+export type RemovalRefusal = 'onlyLaunch' | 'inSession';
+
+/** Why `location` cannot be removed from `saved`; `null` when it can. */
+export function findRemovalRefusal(
+  location: SavedLocation,
+  saved: readonly SavedLocation[],
+  sessionLocationId: string | null,
+): RemovalRefusal | null {
+  if (saved.length === 1) return 'onlyLaunch';
+  return location.id === sessionLocationId ? 'inSession' : null;
+}
+
+/** One ZIP can hold several ramps, so only the same point under the same name is a duplicate. */
+export function isDuplicateLaunch(
+  saved: readonly SavedLocation[],
+  point: Coordinates,
+  name: string,
+): boolean {
+  return saved.some(
+    (other) =>
+      other.source === 'manual' && other.lat === point.lat && other.lon === point.lon && other.name === name,
+  );
+}

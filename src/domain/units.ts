@@ -48,6 +48,11 @@ export function getUnitSymbol(quantity: Quantity, units: UnitSystem): string {
   return UNITS[units][quantity].symbol;
 }
 
+/** The decimals that `getPreciseValue` keeps. */
+export function getPreciseDecimalCount(quantity: Quantity, units: UnitSystem): number {
+  return UNITS[units][quantity].preciseDecimalCount;
+}
+
 /** Unrounded. */
 export function convertFromBase(baseValue: number, quantity: Quantity, units: UnitSystem): number {
   const { scale, offset } = UNITS[units][quantity];
@@ -61,7 +66,7 @@ export function getDisplayValue(baseValue: number, quantity: Quantity, units: Un
 
 /** The number shown beside a limit: 16.1 for 10 mph in metric. */
 export function getPreciseValue(baseValue: number, quantity: Quantity, units: UnitSystem): number {
-  return roundTo(convertFromBase(baseValue, quantity, units), UNITS[units][quantity].preciseDecimalCount);
+  return roundTo(convertFromBase(baseValue, quantity, units), getPreciseDecimalCount(quantity, units));
 }
 
 /**

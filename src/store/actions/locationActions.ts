@@ -1,4 +1,10 @@
-import { createSavedLocation, type LaunchSettings, MAX_LOCATION_COUNT, type Place } from '@/domain/location';
+import {
+  createSavedLocation,
+  findRemovalRefusal,
+  type LaunchSettings,
+  MAX_LOCATION_COUNT,
+  type Place,
+} from '@/domain/location';
 
 import { selectActiveLocation, selectActiveSession, selectLocationById } from '../selectors/locations';
 import type { StoreContext } from '../StoreContext';
@@ -51,7 +57,9 @@ export function updateLaunch(
   const { locations } = context.getState();
   const previous = selectLocationById(context.getState(), locationId);
   if (!previous) return;
-  const location = { ...previous, ...settings, updatedAt: Date.now() };
+  // A launch that stops following the phone no longer stands in for a fix outside the US.
+  const outsideUsFix = settings.source === 'manual' ? null : previous.outsideUsFix;
+  const location = { ...previous, ...settings, outsideUsFix, updatedAt: Date.now() };
   context.setState({
     locations: {
       ...locations,
@@ -67,7 +75,8 @@ export function removeLaunch({ getState, setState }: StoreContext, locationId: s
   const state = getState();
   const { saved, activeId } = state.locations;
   const location = selectLocationById(state, locationId);
-  if (!location || saved.length === 1 || selectActiveSession(state)?.locationId === locationId) return;
+  if (!location || findRemovalRefusal(location, saved, selectActiveSession(state)?.locationId ?? null))
+    return;
   const remaining = saved.filter((other) => other !== location);
   const wasActive = selectActiveLocation(state) === location;
   setState({
