@@ -27,6 +27,8 @@ export function SegmentedControl<Value>({
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const palette = usePalette();
+  // Segments are equal while their labels fit, and wrap onto another line when they do not.
+  const minWidth = `${99 / options.length}%` as const;
   return (
     <View
       role="radiogroup"
@@ -42,7 +44,7 @@ export function SegmentedControl<Value>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onSelect(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: palette.accent }]}
+            style={[styles.segment, { minWidth }, isSelected && { backgroundColor: palette.accent }]}
           >
             <AppText
               variant="detailStrong"
@@ -62,9 +64,8 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', padding: 2, borderRadius: RADIUS.control + 2 },
   segment: {
     flexGrow: 1,
-    minWidth: '30%',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control,
   },
 });

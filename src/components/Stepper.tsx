@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZES, usePalette } from '@/theme';
 
+import { useFieldBorderColor } from './TextField';
 import { Touchable } from './Touchable';
 
 const REPEAT_DELAY_MS = 400;
@@ -50,6 +51,8 @@ interface StepperProps {
   canDecrease: boolean;
   canIncrease: boolean;
   hasError?: boolean;
+  /** The input inside has the focus. */
+  isFocused?: boolean;
   onStep: (direction: -1 | 1) => void;
   /** The value: text or an input. */
   children: ReactNode;
@@ -61,11 +64,12 @@ export function Stepper({
   canDecrease,
   canIncrease,
   hasError = false,
+  isFocused = false,
   onStep,
   children,
 }: StepperProps): ReactElement {
   const palette = usePalette();
-  const borderColor = hasError ? palette.tones.Avoid.fill : palette.surfaceRaised;
+  const borderColor = useFieldBorderColor(hasError, isFocused, palette.surfaceRaised);
   return (
     <View style={[styles.stepper, { backgroundColor: palette.surfaceRaised, borderColor }]}>
       <StepButton

@@ -1,8 +1,16 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import {
+  type KeyboardTypeOptions,
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 
-import { RADIUS, SIZES, SPACING, type TextVariant, TYPOGRAPHY, usePalette } from '@/theme';
+import type { Quantity } from '@/domain/units';
+import { MAX_FONT_SCALES, RADIUS, SIZES, SPACING, type TextVariant, TYPOGRAPHY, usePalette } from '@/theme';
 
 import { AppText } from './AppText';
 import { layout } from './layout';
@@ -19,55 +27,90 @@ export function FieldError({ message }: { message: string }): ReactElement {
   );
 }
 
-interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
-  label: string;
-  variant?: TextVariant;
-  errorMessage?: string | null;
+/** A keypad with a decimal mark, and with a minus sign for a temperature. No iOS number pad has one. */
+export function getKeyboardType(quantity: Quantity): KeyboardTypeOptions {
+  if (quantity !== 'temperature') return 'decimal-pad';
+  return Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 }
 
-export function TextField({
+interface PlainInputProps extends TextInputProps {
+  /** What a screen reader says. */
+  label: string;
+  variant?: TextVariant;
+}
+
+/** Themed text entry with no frame. Its parent shows the focus. */
+export function PlainInput({
   label,
   variant = 'bodyStrong',
-  errorMessage,
   style,
   ...inputProps
-}: TextFieldProps): ReactElement {
+}: PlainInputProps): ReactElement {
+  const palette = usePalette();
+  const { fontFamily, fontSize } = TYPOGRAPHY[variant];
+  return (
+    <TextInput
+      aria-label={label}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      placeholderTextColor={palette.secondaryText}
+      selectionColor={palette.accent}
+      style={[styles.plainInput, { fontFamily, fontSize, color: palette.primaryText }, style]}
+      {...inputProps}
+    />
+  );
+}
+
+/** The outline of a field: an error outranks the focus. */
+export function useFieldBorderColor(hasError: boolean, isFocused: boolean, restingColor: string): string {
+  const palette = usePalette();
+  if (hasError) return palette.tones.Avoid.fill;
+  return isFocused ? palette.accent : restingColor;
+}
+
+interface TextFieldProps extends Omit<PlainInputProps, 'onFocus' | 'onBlur'> {
+  errorMessage?: string | null;
+  /** Inside the frame, after the text: a unit or a button. */
+  accessory?: ReactNode;
+}
+
+export function TextField({ errorMessage, accessory, style, ...inputProps }: TextFieldProps): ReactElement {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
-  const { fontFamily, fontSize } = TYPOGRAPHY[variant];
-  const restingBorderColor = isFocused ? palette.accent : palette.border;
-  const borderColor = errorMessage ? palette.tones.Avoid.fill : restingBorderColor;
+  const borderColor = useFieldBorderColor(Boolean(errorMessage), isFocused, palette.border);
   return (
     <View style={layout.tightStack}>
       <AppText variant="label" isSecondary aria-hidden>
-        {label}
+        {inputProps.label}
       </AppText>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={palette.secondaryText}
-        selectionColor={palette.accent}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={[
-          styles.input,
-          { fontFamily, fontSize, borderColor, color: palette.primaryText, backgroundColor: palette.surface },
-          style,
-        ]}
-        {...inputProps}
-      />
+      <View style={[styles.frame, { borderColor, backgroundColor: palette.surface }]}>
+        <PlainInput
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.framedInput, style]}
+          {...inputProps}
+        />
+        {accessory}
+      </View>
       {errorMessage ? <FieldError message={errorMessage} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  input: {
-    minHeight: SIZES.mainAction,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.card,
-    borderWidth: 2,
+  plainInput: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    padding: 0,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.mainAction,
+    borderRadius: RADIUS.card,
+    borderWidth: 2,
+  },
+  framedInput: { alignSelf: 'stretch', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

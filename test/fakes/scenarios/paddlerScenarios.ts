@@ -3,8 +3,9 @@ import { DAY_MS, HOUR_MS } from '@/domain/time';
 import type { AppStore } from '@/store/createAppStore';
 
 import { PLACES } from '../FakeZipResolver';
+import { seedGpsLocation } from './locationScenarios';
 import { configureSampleWeather } from './sampleWeather';
-import { isOnBay, type Scenario, seedLaunch } from './scenario';
+import { ageCaches, isOnBay, type Scenario, seedLaunch } from './scenario';
 import { parseCellUrl } from '../nws/FakeNws';
 import { buildProblemResponse } from '../nws/protocol';
 import { buildStation } from '../nws/stationBodies';
@@ -19,6 +20,28 @@ async function seedThreeLaunches(store: AppStore) {
     waterTemperature: { tempF: 58, enteredAt: Date.now() },
   });
   await store.actions.selectPlace(PLACES.annapolis);
+}
+
+async function seedThreeUnloadedLaunches(store: AppStore) {
+  await seedThreeLaunches(store);
+  store.setState(({ caches }) => ({
+    caches: Object.fromEntries(
+      Object.entries(caches).map(([id, cache]) => [id, { ...cache, forecast: undefined }]),
+    ),
+  }));
+}
+
+function buildOfflineScenario(name: string, title: string, cacheAgeMs: number): Scenario {
+  return {
+    name,
+    title,
+    configure: configureSampleWeather,
+    async seed(store) {
+      await seedThreeLaunches(store);
+      ageCaches(store, cacheAgeMs);
+    },
+    afterSeed: ({ nws }) => nws.failWith('dropped'),
+  };
 }
 
 export const PADDLER_SCENARIOS: Scenario[] = [
@@ -71,14 +94,7 @@ export const PADDLER_SCENARIOS: Scenario[] = [
     name: 'launch-failure',
     title: '6. Three launches, one failing',
     configure: configureSampleWeather,
-    async seed(store) {
-      await seedThreeLaunches(store);
-      store.setState(({ caches }) => ({
-        caches: Object.fromEntries(
-          Object.entries(caches).map(([id, cache]) => [id, { ...cache, forecast: undefined }]),
-        ),
-      }));
-    },
+    seed: seedThreeUnloadedLaunches,
     afterSeed({ nws }) {
       nws.intercept = ({ endpoint, url }, response) => {
         const isJugBay =
@@ -97,6 +113,26 @@ export const PADDLER_SCENARIOS: Scenario[] = [
     },
   },
   { name: 'launches', title: 'Three launches', configure: configureSampleWeather, seed: seedThreeLaunches },
+  {
+    name: 'launches-slow',
+    title: 'Three launches, loading slowly',
+    configure: configureSampleWeather,
+    seed: seedThreeUnloadedLaunches,
+    afterSeed: ({ nws }) => (nws.intercept = (_, response) => ({ ...response, delayMs: 8000 })),
+  },
+  buildOfflineScenario('launches-offline', 'Three launches, offline', HOUR_MS),
+  buildOfflineScenario('launches-stale', 'Three launches, offline and stale', 12 * HOUR_MS),
+  {
+    name: 'following',
+    title: 'A launch that follows the phone',
+    configure: configureSampleWeather,
+    seed: seedGpsLocation,
+  },
+  {
+    name: 'location-off',
+    title: 'A saved launch, with location turned off',
+    configure: ({ location }) => (location.isPermitted = false),
+  },
   {
     name: 'ten-launches',
     title: 'Ten launches',
