@@ -1,3 +1,118 @@
-export function AddLaunchScreen(): null {
-  return null;
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { LOCATION_LIMIT_MESSAGE } from '@/components/locationText';
+import { FormScreen } from '@/components/Screen';
+import { StackHeader } from '@/components/ScreenHeader';
+import { SegmentedControl, type SegmentOption } from '@/components/SegmentedControl';
+import { TextField } from '@/components/TextField';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import type { Coordinates } from '@/domain/geo';
+import { getInputError } from '@/domain/inputResult';
+import { parseLaunchName } from '@/domain/launchDraft';
+import { formatPlaceName, isDuplicateLaunch, type Place } from '@/domain/location';
+import { useActions } from '@/hooks/useAppStore';
+import { useCoverageCheck } from '@/hooks/useCoverageCheck';
+import { useSavedLocations } from '@/hooks/useLocations';
+import type { StackScreenProps } from '@/navigation/routes';
+
+import { SpotFields } from './SpotFields';
+import { type LaunchSpot, type SpotMethod, useLaunchSpot } from './useLaunchSpot';
+
+const METHOD_OPTIONS: SegmentOption<SpotMethod>[] = [
+  { value: 'zip', label: 'ZIP' },
+  { value: 'position', label: 'My position' },
+  { value: 'coordinates', label: 'Coordinates' },
+];
+
+const REFUSAL_MESSAGES = {
+  outsideUs: 'The weather service has no forecast for this spot. It covers the US and its near-shore waters.',
+  offline: 'This spot is far from any ZIP code, so Skeg needs a connection to find its time zone.',
+  duplicate: 'You already saved this launch. To save it twice, give it another name.',
+  limitReached: LOCATION_LIMIT_MESSAGE,
+};
+
+interface Refusal {
+  message: string;
+  /** The message lapses once the spot changes. */
+  result: LaunchSpot['result'];
+}
+
+export function AddLaunchScreen({ navigation }: StackScreenProps<'AddLaunch'>): ReactElement {
+  const { addLaunch, findPlace } = useActions();
+  const isUncovered = useCoverageCheck();
+  const savedLocations = useSavedLocations();
+  const spot = useLaunchSpot();
+  const [nameText, setNameText] = useState('');
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const [isChecking, setIsChecking] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
+  const { result } = spot;
+  const name = parseLaunchName(nameText, '');
+
+  const saveLaunch = async (
+    point: Place | Coordinates,
+    typedName: string,
+  ): Promise<keyof typeof REFUSAL_MESSAGES | null> => {
+    const place = 'city' in point ? point : await findPlace(point);
+    if (typeof place === 'string') return place;
+    const launchName = typedName || formatPlaceName(place);
+    if (isDuplicateLaunch(savedLocations, place, launchName)) return 'duplicate';
+    if (await isUncovered(place)) return 'outsideUs';
+    // The paddler may have left while NWS was being asked.
+    if (!navigation.isFocused()) return null;
+    if (!(await addLaunch(place, { name: launchName }))) return 'limitReached';
+    setIsSaved(true);
+    return null;
+  };
+
+  const handleSubmit = async (): Promise<void> => {
+    if (!result.isValid) return setRefusal({ message: result.message, result });
+    if (!name.isValid) return;
+    setIsChecking(true);
+    const reason = await saveLaunch(result.value, name.value);
+    setRefusal(reason && { message: REFUSAL_MESSAGES[reason], result });
+    setIsChecking(false);
+  };
+
+  const isAwaitingFix = spot.method === 'position' && !result.isValid;
+  return (
+    <FormScreen
+      header={<StackHeader title="Add a launch" subtitle="Where do you put in?" />}
+      footer={
+        <Button
+          label="Save launch"
+          isBusy={isChecking || isSaved}
+          isDisabled={isAwaitingFix || !name.isValid}
+          onPress={handleSubmit}
+        />
+      }
+    >
+      <SegmentedControl
+        label="Find it by"
+        options={METHOD_OPTIONS}
+        selectedValue={spot.method}
+        onSelect={spot.selectMethod}
+      />
+      <Card>
+        <SpotFields
+          spot={spot}
+          errorMessage={refusal?.result === result ? refusal.message : spot.typingError}
+        />
+      </Card>
+      <Card>
+        <TextField
+          label="Name (optional)"
+          value={nameText}
+          onChangeText={setNameText}
+          placeholder={spot.placeName ?? undefined}
+          errorMessage={getInputError(name)}
+          autoCapitalize="words"
+          returnKeyType="done"
+        />
+      </Card>
+      <UnsavedChangesGuard hasChanges={spot.hasText || nameText.trim() !== ''} isSaved={isSaved} />
+    </FormScreen>
+  );
 }

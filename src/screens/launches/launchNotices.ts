@@ -1,0 +1,93 @@
+import { ALERT_CHECK_TITLES, INCOMPLETE_ALERTS_TITLE } from '@/components/forecast/alertCheckText';
+import { describeStaleAge } from '@/components/forecast/ForecastNotices';
+import { describeAlertTiming } from '@/domain/alertText';
+import { isColdWaterLikely } from '@/domain/coldWater';
+import type { SavedLocation } from '@/domain/location';
+import { formatDayAndTime } from '@/domain/timeText';
+import { selectAlertCheck, selectAlerts } from '@/store/selectors/alerts';
+import { selectForecastStatus, selectRatedForecast } from '@/store/selectors/forecast';
+import { selectCache, selectMarineGridUrl } from '@/store/selectors/locations';
+import type { AppData, FailureKind } from '@/store/state';
+
+/** In the order that a card lists them. */
+export const NOTICE_KINDS = [
+  'avoidAlert',
+  'otherAlert',
+  'loadFailure',
+  'stale',
+  'offline',
+  'limited',
+  'alertsUnchecked',
+  'alertsPending',
+  'alertsIncomplete',
+  'waterUnchecked',
+  'waterPending',
+  'coldWater',
+] as const;
+
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
+
+/** The text of each notice that applies. */
+type LaunchNotices = Partial<Record<NoticeKind, string | false>>;
+
+const LOAD_FAILURE_TEXT = "Couldn't load the forecast. Pull to retry";
+
+const FAILURE_TEXTS: Record<FailureKind, string> = {
+  offline: 'Connect to load forecast',
+  unavailable: LOAD_FAILURE_TEXT,
+  unreadable: LOAD_FAILURE_TEXT,
+  outsideCoverage: 'The weather service does not cover this spot',
+};
+
+/** No forecast has arrived yet, and none has failed. */
+export function selectIsLoading(state: AppData, location: SavedLocation): boolean {
+  const { failure, isRefreshing, fetchedAt } = selectForecastStatus(state, location);
+  return (
+    !selectRatedForecast(state, location).hasForecast &&
+    failure === null &&
+    (isRefreshing || fetchedAt === null)
+  );
+}
+
+function selectForecastNotices(state: AppData, location: SavedLocation): LaunchNotices {
+  const { days, hasForecast, staleSince } = selectRatedForecast(state, location);
+  const { failure, fetchedAt, isLimited, isWaterUnchecked } = selectForecastStatus(state, location);
+  if (selectIsLoading(state, location)) return {};
+  if (!hasForecast || fetchedAt === null) return { loadFailure: FAILURE_TEXTS[failure ?? 'unavailable'] };
+
+  const lacksMarineForecast =
+    selectMarineGridUrl(state, location) !== null && !selectCache(state, location).marineForecast;
+  const mayBeCold = !location.waterTemperature && isColdWaterLikely(days.map((day) => day.forecast));
+  return {
+    stale: staleSince !== null && describeStaleAge(staleSince, state.now),
+    offline:
+      failure !== null &&
+      !isLimited &&
+      `Offline – data from ${formatDayAndTime(fetchedAt, location.timeZone, state.now)}`,
+    limited: isLimited && 'Limited forecast',
+    waterUnchecked: isWaterUnchecked && 'The water was not checked',
+    waterPending: !isWaterUnchecked && lacksMarineForecast && 'Checking the water',
+    coldWater: mayBeCold && 'The water may be cold, and is not rated',
+  };
+}
+
+function selectAlertNotices(state: AppData, location: SavedLocation): LaunchNotices {
+  const alerts = selectAlerts(state, location);
+  const avoidAlert = alerts.find((alert) => alert.ratingEffect === 'Avoid');
+  const leadingAlert = avoidAlert ?? alerts[0];
+  const otherAlertsText = alerts.length > 1 ? `, and ${alerts.length - 1} more` : '';
+  const check = selectAlertCheck(state, location);
+  const status = location.outsideUsFix ? 'outsideUs' : check.status;
+  return {
+    [avoidAlert ? 'avoidAlert' : 'otherAlert']:
+      leadingAlert && describeAlertTiming(leadingAlert, location.timeZone, state.now) + otherAlertsText,
+    alertsUnchecked: (status === 'failed' || status === 'outsideUs') && ALERT_CHECK_TITLES[status],
+    alertsPending: status === 'checking' && ALERT_CHECK_TITLES.checking,
+    alertsIncomplete: check.isIncomplete && INCOMPLETE_ALERTS_TITLE,
+  };
+}
+
+/** A card's alerts, and everything that its ratings do not know. */
+export function selectLaunchNotices(state: AppData, location: SavedLocation): LaunchNotices {
+  return { ...selectForecastNotices(state, location), ...selectAlertNotices(state, location) };
+}
