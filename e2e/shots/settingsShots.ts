@@ -62,7 +62,10 @@ export const SETTINGS_SHOTS: Shot[] = [
   {
     name: 'limits-error',
     scenario: 'sample',
-    act: (page) => typeLimit(page, 'Gusts Caution, mph', '25'),
+    act: (page) =>
+      typeLimit(page, 'Gusts Caution, mph', '25').then(() =>
+        page.getByRole('alert').scrollIntoViewIfNeeded(),
+      ),
     readyText: 'Caution must be below Avoid',
   },
   {

@@ -1,13 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SIZES, SPACING, usePalette } from '@/theme';
 
 import { AppText } from './AppText';
 import { layout } from './layout';
 import { Touchable } from './Touchable';
+
+// From this text size, a long word needs the width that the icon and the value would take.
+const LARGE_FONT_SCALE = 1.5;
 
 interface RowContentProps {
   icon: LucideIcon;
@@ -19,14 +22,23 @@ function RowContent({
   icon: Icon,
   title,
   detail,
+  value,
   children,
-}: RowContentProps & { children: ReactNode }): ReactElement {
+}: RowContentProps & { value?: string; children: ReactNode }): ReactElement {
   const palette = usePalette();
+  const isLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const valueText = value !== undefined && (
+    <AppText variant="detail" isSecondary>
+      {value}
+    </AppText>
+  );
   return (
     <>
-      <View style={[styles.iconTile, { backgroundColor: palette.surfaceRaised }]}>
-        <Icon size={SIZES.icon} color={palette.accent} />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.iconTile, { backgroundColor: palette.surfaceRaised }]}>
+          <Icon size={SIZES.icon} color={palette.accent} />
+        </View>
+      )}
       <View style={layout.fill}>
         <AppText variant="bodyStrong">{title}</AppText>
         {detail !== undefined && (
@@ -34,7 +46,9 @@ function RowContent({
             {detail}
           </AppText>
         )}
+        {isLargeText && valueText}
       </View>
+      {!isLargeText && valueText}
       {children}
     </>
   );
@@ -56,12 +70,7 @@ export function LinkRow({ value, isBusy = false, onPress, ...content }: LinkRowP
       aria-busy={isBusy}
       style={styles.row}
     >
-      <RowContent {...content}>
-        {value !== undefined && (
-          <AppText variant="detail" isSecondary>
-            {value}
-          </AppText>
-        )}
+      <RowContent {...content} value={value}>
         {isBusy ? (
           <ActivityIndicator color={palette.accent} />
         ) : (

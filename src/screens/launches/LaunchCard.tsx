@@ -89,22 +89,19 @@ export function LaunchCard({
               {subtitle}
             </AppText>
           </View>
-          <View style={!isCompact && styles.wideRating}>
-            {isLoading ? (
-              <ActivityIndicator color={palette.accent} />
-            ) : (
+          {!isLoading && (
+            <View style={!isCompact && styles.wideRating}>
               <RatingPill rating={rating} isStale={isStale} />
-            )}
-          </View>
+            </View>
+          )}
         </View>
         {isLoading && (
-          <AppText
-            variant="label"
-            isSecondary
-            style={[styles.skeleton, { backgroundColor: palette.surfaceRaised }]}
-          >
-            {LOADING_TEXT}
-          </AppText>
+          <View style={[layout.row, styles.skeleton, { backgroundColor: palette.surfaceRaised }]}>
+            <ActivityIndicator color={palette.accent} />
+            <AppText variant="label" isSecondary style={layout.fill}>
+              {LOADING_TEXT}
+            </AppText>
+          </View>
         )}
         {hasForecast && (
           <LaunchHours

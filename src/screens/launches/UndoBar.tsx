@@ -1,28 +1,34 @@
-import Trash from 'lucide-react-native/icons/trash-2';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/Banner';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { layout } from '@/components/layout';
 import { useActions, useAppData } from '@/hooks/useAppStore';
+import { SPACING, usePalette } from '@/theme';
 
 /** Offers the last removal back until the screen closes. It has no timeout, which wet hands could miss. */
 export function UndoBar(): ReactElement | null {
   const { undoRemoveLaunch, discardRemovedLaunch } = useActions();
+  const { accent } = usePalette();
   const removedName = useAppData((state) => state.removedLocation?.location.name);
 
   useEffect(() => () => void discardRemovedLaunch(), [discardRemovedLaunch]);
 
   if (removedName === undefined) return null;
   return (
-    <View role="alert" aria-live="polite">
-      <Banner
-        tone="info"
-        icon={Trash}
-        title="Removed"
-        lines={[removedName]}
-        action={<Button label="Undo" variant="outline" isSmall onPress={() => undoRemoveLaunch()} />}
-      />
-    </View>
+    <Card role="alert" aria-live="polite" style={[layout.spreadRow, styles.bar, { borderColor: accent }]}>
+      <AppText variant="bodyStrong" numberOfLines={2} style={styles.text}>
+        Removed {removedName}
+      </AppText>
+      <Button label="Undo" icon={Undo} variant="outline" isSmall onPress={() => undoRemoveLaunch()} />
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { rowGap: SPACING.sm, paddingVertical: SPACING.sm },
+  text: { flexGrow: 1, flexBasis: '50%' },
+});
