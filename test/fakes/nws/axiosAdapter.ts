@@ -1,15 +1,21 @@
 import { type AxiosAdapter, AxiosError } from 'axios';
 
-import type { NwsHandler } from './protocol';
+import type { NwsHandler, NwsResponse } from './protocol';
 
 function waitFor(delayMs: number) {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
-/** Answers axios from `handleRequest` with no socket, and honors its timeout. */
+function followRedirect(handleRequest: NwsHandler, url: URL): NwsResponse {
+  const reply = handleRequest(url);
+  const target = typeof reply === 'object' && reply.headers?.location;
+  return target ? handleRequest(new URL(target, url)) : reply;
+}
+
+/** Answers axios from `handleRequest` with no socket. Like a phone, it honors the timeout and a redirect. */
 export function createAxiosAdapter(handleRequest: NwsHandler): AxiosAdapter {
   return async (config) => {
-    const reply = handleRequest(new URL(config.url ?? ''));
+    const reply = followRedirect(handleRequest, new URL(config.url ?? ''));
     const timeoutMs = config.timeout ?? 0;
     if (reply === 'dropped') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     if (reply === 'timeout' || (reply.delayMs ?? 0) >= timeoutMs) {
