@@ -16,18 +16,20 @@ export const CACHE_NAMES = Object.keys(CACHE_RECORD_SCHEMAS) as CacheName[];
 
 interface UserRecordsResult {
   records: UserRecords;
-  unreadableRecords: UserRecordName[];
+  /** The raw text of each record that has its default because it could not be read. */
+  unreadableTextsByKey: Map<string, string>;
 }
 
 /** Rejects when storage fails, because defaults must not stand in for data that may still be there. */
 export async function readUserRecords(storage: StorageService): Promise<UserRecordsResult> {
-  const result: UserRecordsResult = { records: { ...DEFAULT_USER_RECORDS }, unreadableRecords: [] };
+  const result: UserRecordsResult = { records: { ...DEFAULT_USER_RECORDS }, unreadableTextsByKey: new Map() };
   await Promise.all(
     USER_RECORD_NAMES.map(async (name) => {
-      const text = await storage.getItem(getUserRecordKey(name));
+      const key = getUserRecordKey(name);
+      const text = await storage.getItem(key);
       if (text === null) return;
       const value = deserializeRecord(USER_RECORD_SCHEMAS[name], text);
-      if (value === undefined) result.unreadableRecords.push(name);
+      if (value === undefined) result.unreadableTextsByKey.set(key, text);
       else Object.assign(result.records, { [name]: value });
     }),
   );
@@ -39,7 +41,7 @@ export async function readLocationCache(storage: StorageService, locationId: str
   const entries = await Promise.all(
     CACHE_NAMES.map(async (name) => {
       const text = await storage.getItem(getCacheRecordKey(locationId, name)).catch(() => null);
-      return [name, text === null ? undefined : deserializeRecord(CACHE_RECORD_SCHEMAS[name], text)];
+      return [name, deserializeRecord(CACHE_RECORD_SCHEMAS[name], text)];
     }),
   );
   return Object.fromEntries(entries);
