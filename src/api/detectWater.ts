@@ -1,6 +1,6 @@
 import type { Coordinates } from '@/domain/geo';
 import type { GridCell } from '@/domain/gridCell';
-import type { SavedLocation } from '@/domain/location';
+import type { Place } from '@/domain/location';
 import { hasMarineZones, listProbeRings, type WaterDetection } from '@/domain/marine';
 import { DAY_MS, type Instant } from '@/domain/time';
 
@@ -17,6 +17,12 @@ interface ProbeHit {
   point: NwsPoint;
 }
 
+/** A miss has neither field. */
+interface ProbeOutcome {
+  hit?: ProbeHit;
+  error?: unknown;
+}
+
 interface ProbeResult {
   distanceKm: number;
   hits: ProbeHit[];
@@ -24,33 +30,34 @@ interface ProbeResult {
   isPartial: boolean;
 }
 
+type IsHit = (point: NwsPoint) => boolean;
+
+/** Resolves with the error for a 500, which can be particular to one point. Any other would repeat for the rest. */
+async function probePoint(client: NwsClient, coordinates: Coordinates, isHit: IsHit): Promise<ProbeOutcome> {
+  try {
+    const point = await client.fetchPoint(coordinates);
+    return point && isHit(point) ? { hit: { coordinates, point } } : {};
+  } catch (error) {
+    if (hasStatus(error, 500)) return { error };
+    throw error;
+  }
+}
+
 /** Probes outward and stops after the first ring with a point that satisfies `isHit`. */
-async function probeRings(
-  client: NwsClient,
-  origin: Coordinates,
-  isHit: (point: NwsPoint) => boolean,
-): Promise<ProbeResult | null> {
+async function probeRings(client: NwsClient, origin: Coordinates, isHit: IsHit): Promise<ProbeResult | null> {
   for (const { distanceKm, points } of listProbeRings(origin)) {
-    const hits: ProbeHit[] = [];
-    const errors: unknown[] = [];
+    const outcomes: ProbeOutcome[] = [];
     for (let index = 0; index < points.length; index += CONCURRENT_PROBE_COUNT) {
       const batch = points.slice(index, index + CONCURRENT_PROBE_COUNT);
-      await Promise.all(
-        batch.map(async (coordinates) => {
-          try {
-            const point = await client.fetchPoint(coordinates);
-            if (point && isHit(point)) hits.push({ coordinates, point });
-          } catch (error) {
-            // A 500 can be particular to one point; any other failure would repeat for the rest.
-            if (!hasStatus(error, 500)) throw error;
-            errors.push(error);
-          }
-        }),
+      outcomes.push(
+        ...(await Promise.all(batch.map((coordinates) => probePoint(client, coordinates, isHit)))),
       );
     }
-    if (hits.length > 0) return { distanceKm, hits, isPartial: errors.length > 0 };
+    const hits = outcomes.flatMap(({ hit }) => hit ?? []);
+    const failure = outcomes.find(({ error }) => error !== undefined);
+    if (hits.length > 0) return { distanceKm, hits, isPartial: failure !== undefined };
     // A failed probe is never read as "no water".
-    if (errors.length > 0) throw errors[0];
+    if (failure) throw failure.error;
   }
   return null;
 }
@@ -58,7 +65,7 @@ async function probeRings(
 /** From land, finds the nearest marine zones. From water, finds the nearest land. */
 export async function detectWater(
   client: NwsClient,
-  location: SavedLocation,
+  location: Pick<Place, 'lat' | 'lon' | 'state'>,
   cell: GridCell | null,
   now: Instant,
 ): Promise<WaterDetection> {

@@ -17,17 +17,19 @@ import type { NwsClient } from './nwsClient';
 
 const HISTORY_MS = 4.5 * HOUR_MS;
 const MAX_PRESSURE_STATION_COUNT = 3;
+// Wind alone never takes a refresh past this many stations.
+const ROUTINE_STATION_COUNT = 2;
 
-type ReadStation = (stationId: string) => Promise<StationReading[]>;
+/** Resolves `null` when the request fails. */
+type ReadStation = (stationId: string) => Promise<StationReading[] | null>;
 
 interface PressureResult {
   pressure: ObservationsCache['pressure'];
   pressureSearch: StationsCache['pressureSearch'];
 }
 
-export interface ObservationsResult {
-  observations: ObservationsCache;
-  stations: StationsCache;
+interface ObservationsResult extends PressureResult {
+  wind: MeasuredWind | null;
 }
 
 // Some stations never report pressure, so the one that does is remembered, and so is "none" for a day.
@@ -47,7 +49,7 @@ async function loadPressure(
 
   let hasFailed = false;
   for (const stationId of stationIds) {
-    const readings = await readStation(stationId).catch(() => null);
+    const readings = await readStation(stationId);
     hasFailed ||= readings === null;
     const pressure = summarizePressure(readings ?? []);
     if (pressure && isPressureRecent(pressure, now))
@@ -70,7 +72,7 @@ function listWindStations(
     .sort((first, second) => first.distanceMi - second.distanceMi);
 }
 
-/** Reads the nearest station for wind, and the first that reports it for pressure. Rejects if none answers. */
+/** Takes wind and pressure each from the nearest station that reports it. Rejects if no station answers. */
 export async function loadObservations(
   client: NwsClient,
   origin: Coordinates,
@@ -81,21 +83,23 @@ export async function loadObservations(
   const readStation: ReadStation = (stationId) => {
     const request = requests.get(stationId) ?? client.fetchObservations(stationId, now - HISTORY_MS);
     requests.set(stationId, request);
-    return request;
+    return request.catch(() => null);
   };
 
   const windStations = listWindStations(cache.stations, origin);
-  const [{ pressure, pressureSearch }] = await Promise.all([
+  const [pressureResult] = await Promise.all([
     loadPressure(readStation, cache, now),
     windStations[0] && readStation(windStations[0].id),
   ]);
 
-  // The pressure station also serves for wind when the nearest one has no recent reading.
-  let wind: MeasuredWind | null = null;
   for (const { id, name, distanceMi } of windStations) {
-    const candidate = summarizeWind((await requests.get(id)?.catch(() => null)) ?? [], name, distanceMi);
-    if (candidate && isWindRecent(candidate, now)) wind ??= candidate;
+    if (!requests.has(id) && requests.size >= ROUTINE_STATION_COUNT) continue;
+    const wind = summarizeWind((await readStation(id)) ?? [], name, distanceMi);
+    if (wind && isWindRecent(wind, now)) return { ...pressureResult, wind };
   }
-  if (requests.size > 0) await Promise.any(requests.values());
-  return { observations: { fetchedAt: now, pressure, wind }, stations: { ...cache, pressureSearch } };
+
+  const results = await Promise.allSettled(requests.values());
+  const [failure] = results.every((result) => result.status === 'rejected') ? results : [];
+  if (failure) throw failure.reason;
+  return { ...pressureResult, wind: null };
 }

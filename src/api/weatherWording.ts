@@ -73,7 +73,8 @@ export function summarizeWeather(entries: readonly WeatherEntry[]): WeatherSumma
 export function estimateStormFromText(text: string): StormEstimate | null {
   const stormPhrase = text
     .toLowerCase()
-    .split(' then ')
+    // Another condition's coverage, as in "Thunderstorms Likely And Patchy Fog", is not the storm's.
+    .split(/ then | and (?=patchy|areas)/)
     .find((phrase) => /thunderstorm|t-storm|water ?spout/.test(phrase));
   if (!stormPhrase) return null;
   const coverage = [...STORM_PCT_BY_COVERAGE.keys()].find((key) =>

@@ -3,7 +3,15 @@ import { z } from 'zod';
 import { computeMoonPhase, computeSunEvents, type Observer } from './astronomy';
 import { FEELS_KINDS } from './feelsLike';
 import { addLocalDays, getLocalDate, getLocalDayInterval, type LocalDate } from './localTime';
-import { containsInstant, HOUR_MS, type Instant, instantSchema, intervalSchema, isOlderThan } from './time';
+import {
+  containsInstant,
+  floorToHour,
+  HOUR_MS,
+  type Instant,
+  instantSchema,
+  intervalSchema,
+  isOlderThan,
+} from './time';
 
 export const OUTLOOK_DAY_COUNT = 7;
 
@@ -89,10 +97,10 @@ export function findStaleSince(version: GridVersion, now: Instant): Instant | nu
 
 /** NWS can answer with an older grid than it sent before. */
 export function isOlderGrid(incoming: GridVersion, cached: GridVersion | null): boolean {
-  if (cached === null || cached.gridUrl !== incoming.gridUrl) return false;
-  return (
-    incoming.updateTime !== null && cached.updateTime !== null && incoming.updateTime < cached.updateTime
-  );
+  if (cached?.gridUrl !== incoming.gridUrl || cached.updateTime === null || incoming.updateTime === null)
+    return false;
+  // A cached `updateTime` in the future is a fault, and would otherwise block every later grid.
+  return incoming.updateTime < cached.updateTime && cached.updateTime <= incoming.fetchedAt;
 }
 
 export function buildDayForecast(
@@ -110,15 +118,15 @@ export function buildDayForecast(
   };
 }
 
-/** Groups `hours` into local days, keeping the earlier hours of `cachedDays` that the new series omits. */
+/** Groups `hours` into local days, keeping the past hours of `cachedDays` that the new series omits. */
 export function buildForecastDays(
   hours: readonly HourForecast[],
   cachedDays: readonly DayForecast[],
   observer: Observer,
   now: Instant,
 ): DayForecast[] {
-  const firstTime = hours[0]?.time ?? now;
-  const earlierHours = cachedDays.flatMap((day) => day.hours).filter((hour) => hour.time < firstTime);
+  const keepBefore = Math.min(hours[0]?.time ?? now, floorToHour(now));
+  const earlierHours = cachedDays.flatMap((day) => day.hours).filter((hour) => hour.time < keepBefore);
   const allHours = [...earlierHours, ...hours];
   // One day past the outlook, so that it is still full tomorrow with no connection.
   const lastDate = addLocalDays(getLocalDate(now, observer.timeZone), OUTLOOK_DAY_COUNT);

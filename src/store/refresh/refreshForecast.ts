@@ -1,3 +1,4 @@
+import { loadGridCell } from '@/api/loadGridCell';
 import { hasStatus, NwsError } from '@/api/NwsError';
 import type { ParsedGrid } from '@/api/parseGridpoint';
 import { applyConditionsText } from '@/api/parseHourly';
@@ -10,6 +11,7 @@ import { withTimeout } from '../asyncTools';
 import { selectRatedForecast } from '../selectors/forecast';
 import { selectCache } from '../selectors/locations';
 import type { StoreContext } from '../StoreContext';
+import { requireUpcomingHours } from './requireUpcomingHours';
 import { trackRequest, updateCache } from './trackRequest';
 
 // NWS remaps cells without notice.
@@ -18,18 +20,7 @@ const CELL_MAX_AGE_MS = DAY_MS;
 const HOURLY_TEXT_TIMEOUT_MS = 1.5 * SECOND_MS;
 
 async function loadCell(context: StoreContext, location: SavedLocation): Promise<GridCell> {
-  const point = await context.services.nwsClient.fetchPoint(location);
-  // Far offshore, the point is known but has no forecast URLs.
-  if (!point?.gridUrl)
-    throw new NwsError('outsideCoverage', `NWS has no forecast for ${location.lat},${location.lon}`);
-  const { gridUrl, hourlyUrl, stationsUrl, isMarine, zoneId } = point;
-  const cell = {
-    fetchedAt: Date.now(),
-    gridUrl,
-    hourlyUrl,
-    stationsUrl,
-    marineZoneId: isMarine ? zoneId : null,
-  };
+  const cell = await loadGridCell(context.services.nwsClient, location, Date.now());
   updateCache(context, location, { cell });
   return cell;
 }
@@ -62,7 +53,7 @@ async function loadCellForecast(
   cell: GridCell,
 ): Promise<void> {
   const { nwsClient } = context.services;
-  const gridRequest = nwsClient.fetchGrid(cell.gridUrl);
+  const gridRequest = nwsClient.fetchGrid(cell.gridUrl).then(requireUpcomingHours);
   const hourlyRequest = cell.hourlyUrl
     ? nwsClient.fetchHourly(cell.hourlyUrl).catch(() => null)
     : Promise.resolve(null);
@@ -73,32 +64,30 @@ async function loadCellForecast(
     throw error;
   });
   const hourly = await withTimeout(hourlyRequest, HOURLY_TEXT_TIMEOUT_MS);
-  storeForecast(
-    context,
-    location,
-    cell,
-    { ...grid, hours: applyConditionsText(grid.hours, hourly?.hours ?? []) },
-    'grid',
-  );
+  const hours = applyConditionsText(grid.hours, hourly?.hours ?? []);
+  storeForecast(context, location, cell, { ...grid, hours }, 'grid');
+}
+
+function isWrongCellSuspected(error: unknown): boolean {
+  return hasStatus(error, 404) || (error instanceof NwsError && error.kind === 'unreadable');
 }
 
 async function loadForecast(context: StoreContext, location: SavedLocation): Promise<void> {
   const { cell } = selectCache(context.getState(), location);
   if (!cell) return loadCellForecast(context, location, await loadCell(context, location));
 
-  // An old cell is confirmed alongside the forecast, so that a refresh stays one round trip.
-  const confirmation = isOlderThan(cell.fetchedAt, CELL_MAX_AGE_MS, Date.now())
-    ? loadCell(context, location).catch(() => null)
-    : null;
-  try {
-    await loadCellForecast(context, location, cell);
-  } catch (error) {
-    if (!hasStatus(error, 404)) throw error;
-    return loadCellForecast(context, location, (await confirmation) ?? (await loadCell(context, location)));
-  }
-  const confirmedCell = await confirmation;
-  if (confirmedCell && confirmedCell.gridUrl !== cell.gridUrl)
-    await loadCellForecast(context, location, confirmedCell);
+  const reloadCell = (): Promise<GridCell> => loadCell(context, location).catch(() => cell);
+  // An old cell is reloaded alongside the forecast, so that a refresh stays one round trip.
+  let cellReload = isOlderThan(cell.fetchedAt, CELL_MAX_AGE_MS, Date.now()) ? reloadCell() : null;
+  const forecastLoad = loadCellForecast(context, location, cell);
+  await forecastLoad.catch((error: unknown) => {
+    if (isWrongCellSuspected(error)) cellReload ??= reloadCell();
+  });
+
+  const currentCell = (await cellReload) ?? cell;
+  return currentCell.gridUrl === cell.gridUrl
+    ? forecastLoad
+    : loadCellForecast(context, location, currentCell);
 }
 
 export function refreshForecast(context: StoreContext, location: SavedLocation): Promise<void> {

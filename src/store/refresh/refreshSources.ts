@@ -61,21 +61,16 @@ async function loadMarineSources(refresh: Refresh): Promise<void> {
   ]);
 }
 
-/** Probing waits for `forecastLoad`, so that it never delays the first rating. */
-async function loadWater(
-  refresh: Refresh,
-  forecastLoad: Promise<void>,
-  landAlertsLoad: Promise<void>,
-): Promise<void> {
+/** Probing waits for `landLoads`, so that it never delays the first rating. */
+async function loadWater(refresh: Refresh, landLoads: Promise<unknown>): Promise<void> {
   const { context, location } = refresh;
+  // With no detection this loads nothing, and an expired one still serves this refresh.
+  await loadMarineSources(refresh);
   const { water } = selectCache(context.getState(), location);
-  // An expired detection still serves this refresh.
-  if (water) await loadMarineSources(refresh);
   if (water && (water.expiresAt > Date.now() || refresh.scope === 'alerts')) return;
 
-  await forecastLoad;
+  await landLoads;
   await refreshWaterDetection(context, location);
-  await landAlertsLoad;
   const detected = selectCache(context.getState(), location).water;
   if (detected === water) return;
   await Promise.all([
@@ -103,8 +98,8 @@ export async function refreshSources(
 ): Promise<void> {
   const refresh = { context, location, scope };
   const forecastLoad = loadForecast(refresh);
-  const landAlertsLoad = loadAlertFeed(refresh, 'landAlerts');
+  const landLoads = Promise.all([forecastLoad, loadAlertFeed(refresh, 'landAlerts')]);
   const observationsLoad = loadObservations(refresh, forecastLoad);
-  await Promise.all([forecastLoad, landAlertsLoad, loadWater(refresh, forecastLoad, landAlertsLoad)]);
+  await Promise.all([landLoads, loadWater(refresh, landLoads)]);
   await withTimeout(observationsLoad, OBSERVATIONS_TIMEOUT_MS);
 }

@@ -2,12 +2,22 @@ import { detectWater } from '@/api/detectWater';
 import { hasStatus, NwsError } from '@/api/NwsError';
 import { isOlderGrid } from '@/domain/forecast';
 import type { SavedLocation } from '@/domain/location';
-import { hasMarineZones } from '@/domain/marine';
+import { hasMarineZones, type WaterDetection } from '@/domain/marine';
 import { HOUR_MS } from '@/domain/time';
 
 import { selectCache } from '../selectors/locations';
+import type { LocationCache } from '../state';
 import type { StoreContext } from '../StoreContext';
+import { requireUpcomingHours } from './requireUpcomingHours';
 import { trackRequest, updateCache } from './trackRequest';
+
+/** The marine alerts to list from a detection until its zones have been queried. */
+function getInterimMarineAlerts(water: WaterDetection, cache: LocationCache): LocationCache['marineAlerts'] {
+  // Alerts cached for a zone that is no longer near would never be refreshed away.
+  if (!water.marine) return undefined;
+  // On the water, the location's own point gave marine alerts, and the land point's are about to replace them.
+  return cache.marineAlerts ?? (water.landPoint ? cache.landAlerts : undefined);
+}
 
 export function refreshWaterDetection(context: StoreContext, location: SavedLocation): Promise<void> {
   return trackRequest(context, location, 'water', async () => {
@@ -15,8 +25,8 @@ export function refreshWaterDetection(context: StoreContext, location: SavedLoca
     if (!cell && hasMarineZones(location.state))
       throw new NwsError('unavailable', `Water detection needs the grid cell of ${location.id}`);
     const water = await detectWater(context.services.nwsClient, location, cell ?? null, Date.now());
-    // Alerts cached for a zone that is no longer near would never be refreshed away.
-    updateCache(context, location, water.marine ? { water } : { water, marineAlerts: undefined });
+    const marineAlerts = getInterimMarineAlerts(water, selectCache(context.getState(), location));
+    updateCache(context, location, { water, marineAlerts });
   });
 }
 
@@ -28,6 +38,7 @@ export function refreshMarineForecast(
   return trackRequest(context, location, 'marineForecast', async () => {
     const { updateTime, hours } = await context.services.nwsClient
       .fetchMarineGrid(gridUrl)
+      .then(requireUpcomingHours)
       .catch((error: unknown) => {
         expireRemappedDetection(context, location, error);
         throw error;

@@ -37,7 +37,7 @@ export interface ForecastStatus {
   failure: FailureKind | null;
   /** The hours come from the hourly text alone. */
   isLimited: boolean;
-  /** An open launch's marine cell failed to load, or its cached hours are stale. */
+  /** The marine cell could not be found or loaded, or its cached hours are stale. */
   isWaterUnchecked: boolean;
 }
 
@@ -97,9 +97,10 @@ export const selectRatedForecast = memoizeByLocation(
 );
 
 function selectIsWaterUnchecked(state: AppData, location: SavedLocation): boolean {
-  const { water, marineForecast } = selectCache(state, location);
+  const { forecast, water, marineForecast } = selectCache(state, location);
   const requests = selectRequests(state, location);
-  if (!water) return location.waterType === 'open' && Boolean(requests.water?.failure);
+  // Without a detection, any launch that the paddler has not called sheltered may be on open water.
+  if (!water) return location.waterType !== 'sheltered' && Boolean(forecast && requests.water?.failure);
   if (!selectMarineGridUrl(state, location)) return false;
   const hasFailed = Boolean(requests.marineForecast?.failure);
   if (!marineForecast) return hasFailed;
