@@ -5,9 +5,14 @@ function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
-/** Reads a UTF-8 file, with or without a byte order mark. A relative path is from where npm was run. */
+/** A relative path is from where npm was run. */
+export function resolveArgumentPath(argumentPath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '.', argumentPath);
+}
+
+/** Reads a UTF-8 file, with or without a byte order mark. */
 export function readTextFile(filePath: string): string {
-  return new TextDecoder().decode(readFileSync(path.resolve(process.env.INIT_CWD ?? '.', filePath)));
+  return new TextDecoder().decode(readFileSync(resolveArgumentPath(filePath)));
 }
 
 export function readJsonFile(filePath: string): unknown {

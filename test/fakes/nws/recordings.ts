@@ -16,7 +16,7 @@ const SUBDIRECTORIES: Record<Endpoint, string> = {
   marineAlerts: 'alerts',
 };
 
-interface RecordingOptions {
+export interface RecordingOptions {
   directory: string;
   /** What the location's file names start with: a name and a date, such as `02766-2026-07-15`. */
   stem: string;
