@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-function resolvePath(relativePath: string) {
+export function resolvePath(relativePath: string) {
   return path.resolve(process.env.CONTRACT_DATA_DIR ?? '', relativePath);
 }
 
