@@ -11,12 +11,8 @@ export function resolveArgumentPath(argumentPath: string): string {
 }
 
 /** Reads a UTF-8 file, with or without a byte order mark. */
-export function readTextFile(filePath: string): string {
-  return new TextDecoder().decode(readFileSync(resolveArgumentPath(filePath)));
-}
-
 export function readJsonFile(filePath: string): unknown {
-  const text = readTextFile(filePath);
+  const text = new TextDecoder().decode(readFileSync(resolveArgumentPath(filePath)));
   try {
     return JSON.parse(text);
   } catch (error) {

@@ -16,7 +16,7 @@ interface HourRange {
   endIndex: HourIndex;
 }
 
-export interface LayerEntry<Value> {
+interface LayerEntry<Value> {
   validTime: string;
   value?: Value;
 }
