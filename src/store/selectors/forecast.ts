@@ -15,7 +15,7 @@ import { selectAlerts } from './alerts';
 import { selectCache, selectMarineGridUrl, selectRequests } from './locations';
 import { memoizeByLocation } from './memoize';
 
-export const UPCOMING_HOUR_COUNT = 12;
+const UPCOMING_HOUR_COUNT = 12;
 
 export interface RatedForecast {
   /** Seven local days from today, with or without a forecast. */

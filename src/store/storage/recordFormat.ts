@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { CacheName, UserRecordName } from '../state';
 
 // The format is in docs/storage.md. A change to a stored schema needs a new version and a migration here.
-const RECORD_VERSION = 1;
+export const RECORD_VERSION = 1;
 
 export const CACHE_INDEX_KEY = 'skeg/cacheIndex';
 
