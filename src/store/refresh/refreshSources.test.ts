@@ -113,6 +113,27 @@ describe('a routine refresh', () => {
     expect(takeRequestedEndpoints(services.nws)).toEqual(ROUTINE_ENDPOINTS);
   });
 
+  it('retries a source that failed, although its cache is fresh', async () => {
+    const { services, store } = await createTestStore();
+    services.nws.failWith('dropped', ['landAlerts']);
+    await runToIdle(store.actions.refreshActiveLocation());
+    services.nws.recover();
+    takeRequestedEndpoints(services.nws);
+
+    await refreshAfter(store, MINUTE_MS);
+
+    expect(takeRequestedEndpoints(services.nws)).toEqual(['landAlerts']);
+  });
+
+  it('requests the two feeds alone in an alert check, however old the rest is', async () => {
+    const { services, store } = await createTestStore({ configure: configureShore });
+    skipTime(100 * DAY_MS);
+
+    await runToIdle(store.actions.refreshAllLocations('alerts'));
+
+    expect(takeRequestedEndpoints(services.nws)).toEqual(['landAlerts', 'marineAlerts']);
+  });
+
   it('does not wait more than 2 seconds for a station', async () => {
     const { services, store } = await createTestStore();
     services.nws.failWith('timeout', ['observations']);

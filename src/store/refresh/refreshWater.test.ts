@@ -91,6 +91,22 @@ describe('water detection', () => {
     expect(listAlertEvents(store)).toEqual([]);
   });
 
+  it('does not leave the water unchecked when it fails at a launch that the paddler made sheltered', async () => {
+    const { services, store } = await createTestStore({ seed: null });
+    services.nws.intercept = ({ endpoint }, response) =>
+      endpoint === 'points' && services.nws.requests.some((request) => request.endpoint === 'grid')
+        ? 'dropped'
+        : response;
+
+    await runToIdle(store.actions.addLaunch(PLACES.annapolis, { waterType: 'sheltered' }));
+
+    expect(selectActive(store, selectAlertCheck).status).toBe('failed');
+    expect(selectActive(store, selectForecastStatus)).toMatchObject({
+      failure: null,
+      isWaterUnchecked: false,
+    });
+  });
+
   it('lets an inland launch check its alerts when the point request fails', async () => {
     const { services, store } = await createTestStore({ seed: null });
     services.nws.failWith(buildProblemResponse(503), ['points']);
@@ -150,6 +166,18 @@ describe('the marine cell', () => {
     await refreshAfter(store);
 
     expect(getCurrentWindMph(store)).toBe(12);
+  });
+
+  it('has no notice of its own while the land forecast is offline too', async () => {
+    const { services, store } = await createTestStore({ configure: configureShore });
+    services.nws.failWith('dropped');
+
+    await refreshAfter(store);
+
+    expect(selectActive(store, selectForecastStatus)).toMatchObject({
+      failure: 'offline',
+      isWaterUnchecked: false,
+    });
   });
 
   it('counts as unchecked once older responses have left it stale', async () => {

@@ -162,6 +162,16 @@ describe('a removed launch', () => {
     expect(listKeysOf(services.storage, id)).toEqual([]);
   });
 
+  it('leaves no keys when the cache index is unreadable', async () => {
+    const { services, store } = await createTestStore({ scenario: 'launches' });
+    const { id } = getActiveLocation(store);
+    services.storage.items.set('skeg/cacheIndex', '{');
+
+    await runToIdle(store.actions.removeLaunch(id));
+
+    expect(listKeysOf(services.storage, id)).toEqual([]);
+  });
+
   it('leaves no keys when its responses arrive afterwards', async () => {
     const { services, store } = await createTestStore({ scenario: 'launches' });
     const { id } = getActiveLocation(store);
