@@ -10,6 +10,8 @@ it.each([
   [96, 65, 5, 121, 'heatIndex'],
   [95, 5, 5, 88, 'heatIndex'],
   [82, 100, 5, 96, 'heatIndex'],
+  [80, 0, 5, 77, 'heatIndex'],
+  [80, 100, 5, 89, 'heatIndex'],
   [90, null, 5, 90, 'air'],
   [null, 50, 5, null, null],
 ])(
