@@ -3,7 +3,7 @@ import type { FeelsKind } from './feelsLike';
 import { listLimitingFactors, type RatedHour } from './rateHour';
 import { formatPreciseQuantity, formatQuantity, type UnitSystem } from './units';
 
-export const FEELS_KIND_NAMES: Record<FeelsKind, string> = {
+const FEELS_KIND_NAMES: Record<FeelsKind, string> = {
   windChill: 'wind chill',
   heatIndex: 'heat index',
   air: 'air temperature',
@@ -71,7 +71,7 @@ export function describeFactor(factor: Factor, units: UnitSystem): string {
     case 'waves':
       return `waves of ${formatQuantity(factor.waveFt, 'height', units)}`;
     case 'waterTemperature':
-      return `${getFactorName(factor)} at ${formatQuantity(factor.tempF, 'temperature', units)}`;
+      return `${getFactorName(factor)} at ${formatPreciseQuantity(factor.tempF, 'temperature', units)}`;
     case 'offshoreWind':
       return `offshore wind of ${formatQuantity(factor.speedMph, 'speed', units)}`;
     case 'measuredWind':

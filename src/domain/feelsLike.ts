@@ -11,7 +11,7 @@ export interface FeelsLike {
 
 export const HEAT_INDEX_MIN_TEMP_F = 80;
 
-export function computeWindChillF(tempF: number, windMph: number): number {
+function computeWindChillF(tempF: number, windMph: number): number {
   const windFactor = windMph ** 0.16;
   return 35.74 + 0.6215 * tempF - 35.75 * windFactor + 0.4275 * tempF * windFactor;
 }

@@ -58,7 +58,7 @@ export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
 }
 
 /** `localTime` is `HH:mm`. */
-export function getZonedInstant(date: LocalDate, localTime: string, timeZone: string): Instant {
+function getZonedInstant(date: LocalDate, localTime: string, timeZone: string): Instant {
   return fromZonedTime(`${date}T${localTime}:00`, timeZone).getTime();
 }
 

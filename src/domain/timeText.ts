@@ -58,7 +58,7 @@ export function formatShortWeekday(date: LocalDate): string {
 }
 
 /** "May 28" */
-export function formatMonthAndDay(date: LocalDate): string {
+function formatMonthAndDay(date: LocalDate): string {
   const utcDate = new Date(date);
   return `${MONTH_NAMES[utcDate.getUTCMonth()]} ${utcDate.getUTCDate()}`;
 }

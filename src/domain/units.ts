@@ -60,7 +60,7 @@ export function convertFromBase(baseValue: number, quantity: Quantity, units: Un
 }
 
 /** The number shown at a glance: 16 for 10 mph in metric. */
-export function getDisplayValue(baseValue: number, quantity: Quantity, units: UnitSystem): number {
+function getDisplayValue(baseValue: number, quantity: Quantity, units: UnitSystem): number {
   return roundTo(convertFromBase(baseValue, quantity, units), UNITS[units][quantity].decimalCount);
 }
 

@@ -58,7 +58,7 @@ export type PositionState =
   | { status: 'unknown' | 'locating' | 'found' | 'denied' | 'unavailable' }
   | { status: 'moved' | 'outsideUs'; fix: Coordinates };
 
-export interface RemovedLocation {
+interface RemovedLocation {
   location: SavedLocation;
   index: number;
   wasActive: boolean;

@@ -3,7 +3,7 @@ import type { Rating } from '@/domain/rating';
 /** A rating's color family, or the grey that replaces it when the data is stale or missing. */
 export type Tone = Rating | 'Stale';
 
-export interface ToneColors {
+interface ToneColors {
   fill: string;
   onFill: string;
   /** For text and icons on `tint`, `surface` or `background`. */

@@ -39,7 +39,8 @@ function ConnectionNotices({ location, onOpenAlerts }: ForecastNoticesProps): Re
   const alertCheck = useAlertCheck(location);
   const hasAlertFailure = alertCheck.status === 'failed';
   const lastCheckText = describeLastAlertCheck(alertCheck, location.timeZone, now);
-  const isOffline = failure !== null && fetchedAt !== null && !isLimited;
+  // A limited forecast has its own notice that the weather service failed.
+  const isOffline = fetchedAt !== null && (failure === 'offline' || (failure !== null && !isLimited));
 
   return (
     <>

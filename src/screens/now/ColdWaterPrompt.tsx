@@ -6,7 +6,7 @@ import { FACTOR_ICONS } from '@/components/factorIcons';
 import { isColdWaterLikely, isWaterTemperatureOutdated } from '@/domain/coldWater';
 import type { SavedLocation } from '@/domain/location';
 import { formatAge } from '@/domain/timeText';
-import { formatQuantity } from '@/domain/units';
+import { formatPreciseQuantity } from '@/domain/units';
 import { useAppData } from '@/hooks/useAppStore';
 import { useUnits } from '@/hooks/usePreferences';
 import type { RatedForecast } from '@/store/selectors/forecast';
@@ -30,7 +30,7 @@ export function ColdWaterPrompt({ location, forecast }: ColdWaterPromptProps): R
   } as const;
 
   if (water && outdatedAge) {
-    const line = `You entered ${formatQuantity(water.tempF, 'temperature', units)} ${outdatedAge} ago. It still counts.`;
+    const line = `You entered ${formatPreciseQuantity(water.tempF, 'temperature', units)} ${outdatedAge} ago. It still counts.`;
     return <Banner {...bannerProps} title="Update the water temperature" lines={[line]} />;
   }
   if (water || !isColdWaterLikely(forecast.days.map((day) => day.forecast))) return null;

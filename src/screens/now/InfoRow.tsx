@@ -19,7 +19,7 @@ import type { SavedLocation } from '@/domain/location';
 import { getPressureTrend, type PressureTrend } from '@/domain/observations';
 import { DAY_MS, type Instant } from '@/domain/time';
 import { formatClockTime } from '@/domain/timeText';
-import { formatQuantity } from '@/domain/units';
+import { formatPreciseQuantity } from '@/domain/units';
 import { useAppData } from '@/hooks/useAppStore';
 import { useCurrentPressure } from '@/hooks/useForecast';
 import { useIsCompact } from '@/hooks/useIsCompact';
@@ -92,7 +92,7 @@ export function InfoRow({ location, forecast }: InfoRowProps): ReactElement {
   const pressure = getPressureReading(useCurrentPressure(location).changeMb);
   const sun = useAppData(useShallow((state) => getSunReading(forecast, location.timeZone, state.now)));
   const water = location.waterTemperature
-    ? formatQuantity(location.waterTemperature.tempF, 'temperature', units)
+    ? formatPreciseQuantity(location.waterTemperature.tempF, 'temperature', units)
     : 'Not set';
   const cellStyle = isCompact ? styles.stackedCell : styles.cell;
   const dividerStyle = [

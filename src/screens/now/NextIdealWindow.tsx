@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { ListCard } from '@/components/Card';
 import { LinkRow } from '@/components/ListRow';
 import { getLocalDate } from '@/domain/localTime';
 import { findNextIdealInterval } from '@/domain/recommendedInterval';
-import { HOUR_MS } from '@/domain/time';
 import { formatInterval, formatRelativeDay } from '@/domain/timeText';
+import { useAppData } from '@/hooks/useAppStore';
 import type { RatedForecast } from '@/store/selectors/forecast';
 
 interface NextIdealWindowProps {
@@ -17,7 +18,7 @@ interface NextIdealWindowProps {
 
 export function NextIdealWindow({ forecast, timeZone }: NextIdealWindowProps): ReactElement {
   const navigation = useNavigation();
-  const interval = findNextIdealInterval(forecast.slots, forecast.currentHourStart + HOUR_MS);
+  const interval = useAppData(useShallow((state) => findNextIdealInterval(forecast.slots, state.now)));
 
   if (!interval) {
     return (

@@ -173,6 +173,16 @@ describe('failures', () => {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
+  it('says that it is offline with a limited forecast', async () => {
+    const { services } = await renderFailure('limited');
+    services.nws.failWith('dropped');
+
+    await pullToRefresh();
+    await advanceTime(RETRY_WAIT_MS);
+
+    expect(screen.getByText('Offline – data from 9:41 AM')).toBeOnTheScreen();
+  });
+
   it('marks every hour of a stale strip', async () => {
     await renderFailure('stale');
 
