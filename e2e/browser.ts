@@ -34,8 +34,8 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function launchBrowser(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromium(), args: ['--disable-quic'] });
+export function launchBrowser(extraArguments: string[] = []): Promise<Browser> {
+  return chromium.launch({ executablePath: findChromium(), args: ['--disable-quic', ...extraArguments] });
 }
 
 export async function openApp(browser: Browser, origin: string, options: PageOptions): Promise<AppPage> {
