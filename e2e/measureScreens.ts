@@ -45,10 +45,10 @@ async function measureRun(page: Page): Promise<Timings> {
   };
 
   await getButton('Start paddling').waitFor();
-  await measure(
-    'App start to Now',
-    async () => void (await page.reload(), await getButton('Start paddling').waitFor()),
-  );
+  // A reload opens on the stored forecast, and resets the counters.
+  await page.reload();
+  await getButton('Start paddling').waitFor();
+  timings['App start to Now'] = await readBusyMs();
   await measureScreen('Hour Detail', getButton(/^Now: /));
   await measureScreen('Alerts', getButton('No active alerts for this area'));
   await measureScreen('Launch editor', getButton(/^Water temperature/));

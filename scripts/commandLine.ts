@@ -11,8 +11,12 @@ export function resolveArgumentPath(argumentPath: string): string {
 }
 
 /** Reads a UTF-8 file, with or without a byte order mark. */
+export function readTextFile(filePath: string): string {
+  return new TextDecoder().decode(readFileSync(resolveArgumentPath(filePath)));
+}
+
 export function readJsonFile(filePath: string): unknown {
-  const text = new TextDecoder().decode(readFileSync(resolveArgumentPath(filePath)));
+  const text = readTextFile(filePath);
   try {
     return JSON.parse(text);
   } catch (error) {
