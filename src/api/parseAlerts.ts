@@ -63,7 +63,7 @@ function isCancellation({ properties }: Feature): boolean {
 }
 
 function listReferencedIds({ properties }: Feature): string[] {
-  return properties.references.map((reference) => reference.identifier);
+  return properties.references.map((reference) => reference.identifier).filter((id) => id !== properties.id);
 }
 
 /** `null` when the message has no id or no start. */

@@ -10,11 +10,15 @@ export function formatSeverityCounts(alerts: readonly RatedAlert[]): string {
     .join(', ');
 }
 
-/** "Small Craft Advisory from 3 PM" before it starts, then "Small Craft Advisory until 6 PM". */
+/** "from 3 PM" before it starts, then "until 6 PM". */
+export function formatAlertTiming({ startsAt, endsAt }: Alert, timeZone: string, now: Instant): string {
+  if (startsAt > now) return `from ${formatDayAndTime(startsAt, timeZone, now)}`;
+  return `until ${endsAt === null ? 'further notice' : formatDayAndTime(endsAt, timeZone, now)}`;
+}
+
+/** "Small Craft Advisory until 6 PM" */
 export function describeAlertTiming(alert: Alert, timeZone: string, now: Instant): string {
-  if (alert.startsAt > now) return `${alert.event} from ${formatDayAndTime(alert.startsAt, timeZone, now)}`;
-  if (alert.endsAt === null) return `${alert.event} until further notice`;
-  return `${alert.event} until ${formatDayAndTime(alert.endsAt, timeZone, now)}`;
+  return `${alert.event} ${formatAlertTiming(alert, timeZone, now)}`;
 }
 
 /** "Fri 3 PM – 9 PM", "Fri 3 PM – Sat 6 AM" or "Fri 3 PM until further notice". */

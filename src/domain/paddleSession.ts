@@ -89,6 +89,10 @@ export function getSessionEnd({ startedAt, timeoutMin, autoOffSunset, sunsetAt }
   return { time: timeoutAt, reason: 'timeout' };
 }
 
+export function hasSessionExpired(session: SessionTiming, now: Instant): boolean {
+  return now >= getSessionEnd(session).time;
+}
+
 /** The current and the next hour, which are the ones that notify. */
 export function listWatchedSlots(slots: readonly HourSlot[], now: Instant): HourSlot[] {
   return listSlotsWithin(slots, { start: now, end: floorToHour(now) + 2 * HOUR_MS });
@@ -113,8 +117,9 @@ export function createSession(
   };
 }
 
-/** Moves the end an hour later. Extending past sunset overrides auto-off. */
-export function extendSessionByHour(session: PaddleSession): PaddleSession {
+/** Moves the end an hour later, unless it has passed. Extending past sunset overrides auto-off. */
+export function extendSessionByHour(session: PaddleSession, now: Instant): PaddleSession {
+  if (hasSessionExpired(session, now)) return session;
   const endsAt = getSessionEnd(session).time + HOUR_MS;
   return {
     ...session,

@@ -26,11 +26,12 @@ export function summarizeTrip(slots: readonly HourSlot[], timeZone: string): Tri
       detail: `${summarizeCauses(worstSlot.rated)}.${gapText}`,
     };
   }
-  if (missingSlot)
+  if (missingSlot) {
     return {
       rating: null,
       title: `No forecast ${formatStart(missingSlot)}`,
       detail: "Skeg can't rate all of this paddle.",
     };
+  }
   return { rating, title: 'Ideal the whole time', detail: 'The forecast stays within your limits.' };
 }

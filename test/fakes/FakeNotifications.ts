@@ -4,14 +4,25 @@ import type { NotificationService } from '@/services/Services';
 
 /** Like the OS, it delivers a scheduled notification by the clock, whether or not the app runs. */
 export class FakeNotifications implements NotificationService {
-  isPermitted = true;
   permissionRequestCount = 0;
   /** How late scheduled notifications arrive, as on Android without exact alarms. */
   deliveryDelayMs = 0;
 
+  private isGranted = true;
   private delivered: NotificationContent[] = [];
   private pending: ScheduledNotification[] = [];
   private tapListeners = new Set<(target: NotificationTarget) => void>();
+  private launchTarget: NotificationTarget | null = null;
+
+  get isPermitted() {
+    return this.isGranted;
+  }
+
+  /** What came due before the change is delivered, or lost, under the earlier setting. */
+  set isPermitted(isPermitted: boolean) {
+    this.deliverDue();
+    this.isGranted = isPermitted;
+  }
 
   listDelivered() {
     this.deliverDue();
@@ -23,7 +34,9 @@ export class FakeNotifications implements NotificationService {
     return [...this.pending];
   }
 
+  /** With no subscriber, it is the tap that launches the app. */
   tap(target: NotificationTarget) {
+    if (this.tapListeners.size === 0) this.launchTarget = target;
     this.tapListeners.forEach((listener) => listener(target));
   }
 
@@ -57,6 +70,8 @@ export class FakeNotifications implements NotificationService {
 
   subscribeToTaps(listener: (target: NotificationTarget) => void) {
     this.tapListeners.add(listener);
+    if (this.launchTarget) listener(this.launchTarget);
+    this.launchTarget = null;
     return () => void this.tapListeners.delete(listener);
   }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { FactorKind } from '../factors';
-import type { HourSlot } from '../rateForecast';
+import { type HourSlot, listRatedHours, listSlotsWithin } from '../rateForecast';
 import type { RatedHour } from '../rateHour';
 import {
   findWorstRating,
@@ -11,7 +11,7 @@ import {
   type Rating,
   ratingSchema,
 } from '../rating';
-import { HOUR_MS, type Instant, instantSchema } from '../time';
+import { type Instant, instantSchema } from '../time';
 
 // Wind, gust and storm are tracked apart, so that they are announced when something else is already Avoid.
 const TRACKED_KEYS = ['overall', 'wind', 'gust', 'storm'] as const;
@@ -53,7 +53,7 @@ function buildRatings(getRating: (key: TrackedKey) => Rating): TrackedRatings {
   };
 }
 
-export function getTrackedRatings(hour: RatedHour): TrackedRatings {
+function getTrackedRatings(hour: RatedHour): TrackedRatings {
   return buildRatings((key) => {
     if (key === 'overall') return hour.rating;
     const factors = hour.factors.filter((factor) => TRACKED_FACTOR_KEYS[factor.kind] === key);
@@ -94,12 +94,16 @@ export function getBaseline(
   const record = records.find((candidate) => candidate.time === time);
   if (record?.isWatched) return record.ratings;
 
-  // After a gap in checks the previous hour may itself be unannounced, so the last record caps it.
-  const lastAnnounced =
-    records.filter((earlier) => earlier.isWatched && earlier.time < time).at(-1)?.ratings ?? IDEAL_RATINGS;
-  const previousHour = slots.find((slot) => slot.time === time - HOUR_MS)?.rated;
-  const previous = previousHour ? getTrackedRatings(previousHour) : lastAnnounced;
-  return buildRatings((key) =>
-    getWorseRating(record?.ratings[key] ?? 'Ideal', getBetterRating(previous[key], lastAnnounced[key])),
-  );
+  // An hour is compared with the hour before it. After a gap in checks that hour may itself be
+  // unannounced, so the baseline is the best rating since the last record.
+  const lastRecord = records.filter((earlier) => earlier.isWatched && earlier.time < time).at(-1);
+  const earlierRatings = listRatedHours(
+    listSlotsWithin(slots, { start: lastRecord?.time ?? time, end: time }),
+  ).map(getTrackedRatings);
+  return buildRatings((key) => {
+    const bestRating = earlierRatings
+      .map((ratings) => ratings[key])
+      .reduce(getBetterRating, lastRecord?.ratings[key] ?? 'Ideal');
+    return getWorseRating(bestRating, record?.ratings[key] ?? 'Ideal');
+  });
 }

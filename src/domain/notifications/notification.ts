@@ -21,13 +21,29 @@ export const notificationContentSchema = z.object({
 
 export type NotificationContent = z.infer<typeof notificationContentSchema>;
 
-/** Joins the causes of one check into one notification, titled by the first. */
+export type NotificationLevel = NotificationContent['level'];
+
+const LEVEL_RANKS: Record<NotificationLevel, number> = { notice: 0, Caution: 1, Avoid: 2 };
+
+/** Joins the causes of one check into one notification, titled by the most urgent. */
 export function combineNotifications(parts: readonly NotificationContent[]): NotificationContent | null {
-  const [first, ...others] = parts;
-  if (!first) return null;
+  const [lead, ...others] = [...parts].sort(
+    (first, second) => LEVEL_RANKS[second.level] - LEVEL_RANKS[first.level],
+  );
+  if (!lead) return null;
+  const { title, body, level, target } = lead;
   return {
-    ...first,
-    body: [first.body, ...others.map((part) => `${part.title}: ${part.body}`)].join('\n'),
-    level: parts.some((part) => part.level === 'Avoid') ? 'Avoid' : first.level,
+    title,
+    body: [body, ...others.map((part) => `${part.title}: ${part.body}`)].join('\n'),
+    level,
+    target,
   };
+}
+
+/** `warning` replaces those of `warnings` that are no more urgent, so each level appears at most once. */
+export function addWarning(
+  warnings: readonly NotificationContent[],
+  warning: NotificationContent,
+): NotificationContent[] {
+  return [...warnings.filter(({ level }) => LEVEL_RANKS[level] > LEVEL_RANKS[warning.level]), warning];
 }

@@ -11,10 +11,7 @@ import {
 const ENDING_SOON_LEAD_MS = 30 * MINUTE_MS;
 const CHECK_GAP_MS = 30 * MINUTE_MS;
 
-// The id holds the end time, so that an extended session gets a new notice.
-export function getEndedNoticeId(session: PaddleSession): string {
-  return `ended-${getSessionEnd(session).time}`;
-}
+export const ENDED_NOTICE_ID = 'ended';
 
 function buildScheduledNotice(
   id: string,
@@ -42,10 +39,9 @@ export function listUnsentNotices(session: PaddleSession, context: TextContext):
       ...context,
       now: Math.max(context.now, endingSoonAt),
     });
+    // The id holds the end time, so that an extended session gets a new notice.
     notices.push(buildScheduledNotice(`ending-soon-${end.time}`, endingSoonAt, content));
   }
-  notices.push(
-    buildScheduledNotice(getEndedNoticeId(session), end.time, buildEndedNotification(end.reason, context)),
-  );
+  notices.push(buildScheduledNotice(ENDED_NOTICE_ID, end.time, buildEndedNotification(end.reason, context)));
   return notices.filter((notice) => !session.sentNoticeIds.includes(notice.id));
 }

@@ -2,18 +2,19 @@ import type { RatedAlert } from '../alerts';
 import {
   type EndReason,
   getSessionEnd,
+  hasSessionExpired,
   listWatchedSlots,
   type PaddleSession,
   type ScheduledNotification,
 } from '../paddleSession';
 import type { HourSlot } from '../rateForecast';
-import { HOUR_MS } from '../time';
+import { HOUR_MS, isOlderThan, MINUTE_MS } from '../time';
 import { recordAnnouncedHour } from './announcedHours';
 import { combineNotifications, type NotificationContent } from './notification';
 import { buildAlertNotification, buildEndedNotification, type TextContext } from './notificationText';
 import { type NotifiedEvent, updateNotifiedEvents } from './notifiedEvents';
 import { planAlerts, recordAlertHours } from './planAlerts';
-import { getEndedNoticeId, listUnsentNotices } from './planNotices';
+import { ENDED_NOTICE_ID, listUnsentNotices } from './planNotices';
 import { planWatchedHours, scheduleWorsenings } from './planWorsenings';
 
 // Outside a session, an alert with a rating effect notifies when it applies this soon.
@@ -38,10 +39,8 @@ export interface NotificationPlan {
   notifiedEvents: NotifiedEvent[];
 }
 
-export function listDeliveredNotifications(
-  session: PaddleSession,
-  pendingIds: readonly string[],
-): ScheduledNotification[] {
+function listDeliveredNotifications({ session, pendingIds }: PlanInput): ScheduledNotification[] {
+  if (!session) return [];
   return session.scheduled.filter(({ id }) => session.registeredIds.includes(id) && !pendingIds.includes(id));
 }
 
@@ -61,8 +60,9 @@ function recordSent(session: PaddleSession, sent: readonly ScheduledNotification
 }
 
 function findEndReason(session: PaddleSession, input: PlanInput): EndReason | null {
-  const end = getSessionEnd(session);
-  if (input.now >= end.time) return end.reason;
+  // Once the OS has said "ended", setting the clock back does not revive the session.
+  if (hasSessionExpired(session, input.now) || session.sentNoticeIds.includes(ENDED_NOTICE_ID))
+    return getSessionEnd(session).reason;
   return input.isStopRequested ? 'user' : null;
 }
 
@@ -84,7 +84,7 @@ function planOutsideSession(input: PlanInput, notices: NotificationContent[]): N
 }
 
 function planSessionEnd(session: PaddleSession, endReason: EndReason, input: PlanInput): NotificationPlan {
-  const isEndAnnounced = session.sentNoticeIds.includes(getEndedNoticeId(session));
+  const isEndAnnounced = session.sentNoticeIds.includes(ENDED_NOTICE_ID);
   const notices = isEndAnnounced ? [] : [buildEndedNotification(endReason, input)];
   return planOutsideSession({ ...input, session: { ...session, state: 'ended', endReason } }, notices);
 }
@@ -132,9 +132,21 @@ export function planNotifications(input: PlanInput): NotificationPlan {
   };
   if (input.session?.state !== 'active') return planOutsideSession(updatedInput, []);
 
-  const session = recordSent(input.session, listDeliveredNotifications(input.session, input.pendingIds));
+  const session = recordSent(input.session, listDeliveredNotifications(input));
   const endReason = findEndReason(session, input);
   return endReason
     ? planSessionEnd(session, endReason, updatedInput)
     : planDuringSession(session, updatedInput);
+}
+
+/** What the open app shows: the planned notification, those that the OS has just delivered, and the end. */
+export function buildInAppWarning(
+  input: PlanInput,
+  { notification }: NotificationPlan,
+): NotificationContent | null {
+  if (input.isStopRequested) return null;
+  const delivered = listDeliveredNotifications(input).filter(
+    ({ id, fireAt }) => id === ENDED_NOTICE_ID || !isOlderThan(fireAt, MINUTE_MS, input.now),
+  );
+  return combineNotifications(notification ? [notification, ...delivered] : delivered);
 }

@@ -1,53 +1,127 @@
 import type { RatedAlert } from '../alerts';
+import { describeFactor, describeMissingFields, getFactorName } from '../factorText';
 import { listWatchedSlots, type ScheduledNotification } from '../paddleSession';
 import { type HourSlot, listRatedHours, listSlotsWithin } from '../rateForecast';
+import { listLimitingFactors, type RatedHour } from '../rateHour';
+import { isWorseRating, type Rating } from '../rating';
 import { floorToHour, HOUR_MS, type Instant } from '../time';
+import type { UnitSystem } from '../units';
 import {
   type AnnouncedHour,
   buildAnnouncedHour,
   getBaseline,
   listWorsenedKeys,
   recordAnnouncedHour,
+  TRACKED_FACTOR_KEYS,
+  type TrackedKey,
 } from './announcedHours';
 import type { NotificationContent } from './notification';
 import { buildWorseningNotification, type TextContext } from './notificationText';
 
-export interface WorseningPlan {
+interface Cause {
+  name: string;
+  rating: Rating;
+  text: string;
+}
+
+interface Worsening {
+  hour: RatedHour;
+  isOverallWorse: boolean;
+  causes: Cause[];
+}
+
+interface WorseningPlan {
   notifications: NotificationContent[];
   announcedHours: AnnouncedHour[];
 }
 
-/** Announces the current and the next hour where they exceed their records. */
-export function planWatchedHours(
-  announcedHours: AnnouncedHour[],
+function listCauses(hour: RatedHour, worsenedKeys: readonly TrackedKey[], units: UnitSystem): Cause[] {
+  const isOverallWorse = worsenedKeys.includes('overall');
+  const limitingFactors = isOverallWorse ? listLimitingFactors(hour) : [];
+  const causes = hour.factors
+    .filter((factor) => factor.rating !== 'Ideal')
+    .filter(
+      (factor) =>
+        limitingFactors.includes(factor) ||
+        worsenedKeys.some((key) => key === TRACKED_FACTOR_KEYS[factor.kind]),
+    )
+    .map((factor) => ({
+      name: getFactorName(factor),
+      rating: factor.rating,
+      text: describeFactor(factor, units),
+    }));
+  if (isOverallWorse && hour.isIncomplete)
+    causes.push({ name: 'incomplete data', rating: 'Caution', text: describeMissingFields(hour) });
+  return causes;
+}
+
+/** Compares each hour of `comparedSlots` with its baseline and then records it, in time order. */
+function findWorsenings(
+  records: AnnouncedHour[],
   slots: readonly HourSlot[],
-  namedAlerts: readonly RatedAlert[],
+  comparedSlots: readonly HourSlot[],
+  units: UnitSystem,
+): { worsenings: Worsening[]; announcedHours: AnnouncedHour[] } {
+  const worsenings: Worsening[] = [];
+  let announcedHours = records;
+  for (const hour of listRatedHours(comparedSlots)) {
+    const update = buildAnnouncedHour(hour);
+    const worsenedKeys = listWorsenedKeys(update.ratings, getBaseline(announcedHours, slots, update.time));
+    announcedHours = recordAnnouncedHour(announcedHours, update);
+    if (worsenedKeys.length === 0) continue;
+    worsenings.push({
+      hour,
+      isOverallWorse: worsenedKeys.includes('overall'),
+      causes: listCauses(hour, worsenedKeys, units),
+    });
+  }
+  return { worsenings, announcedHours };
+}
+
+function buildNotification(
+  { hour, isOverallWorse, causes }: Worsening,
+  context: TextContext,
+): NotificationContent {
+  return buildWorseningNotification(
+    hour,
+    isOverallWorse,
+    causes.map(({ text }) => text),
+    context,
+  );
+}
+
+/** Announces the current and the next hour where they exceed their records. `newAlerts` are announced with them. */
+export function planWatchedHours(
+  records: AnnouncedHour[],
+  slots: readonly HourSlot[],
+  newAlerts: readonly RatedAlert[],
   context: TextContext,
 ): WorseningPlan {
-  const plan: WorseningPlan = { notifications: [], announcedHours };
-  let lastNamed: AnnouncedHour | null = null;
+  const { worsenings, announcedHours } = findWorsenings(
+    records,
+    slots,
+    listWatchedSlots(slots, context.now),
+    context.units,
+  );
+  const notifications: NotificationContent[] = [];
+  // One notification names each cause once, unless it is worse in the next hour.
+  const namedRatings = new Map<string, Rating | null>(
+    newAlerts.map((alert) => [alert.event, alert.ratingEffect]),
+  );
 
-  for (const hour of listRatedHours(listWatchedSlots(slots, context.now))) {
-    const update = buildAnnouncedHour(hour);
-    const worsenedKeys = listWorsenedKeys(
-      update.ratings,
-      getBaseline(plan.announcedHours, slots, update.time),
+  for (const worsening of worsenings) {
+    const causes = worsening.causes.filter(({ name, rating }) =>
+      isWorseRating(rating, namedRatings.get(name) ?? 'Ideal'),
     );
-    plan.announcedHours = recordAnnouncedHour(plan.announcedHours, update);
-
-    // A next hour that only continues the worsening of the current hour is not a second cause.
-    if (lastNamed && listWorsenedKeys(update.ratings, lastNamed.ratings).length === 0) continue;
-    const notification = buildWorseningNotification(hour, worsenedKeys, namedAlerts, context);
-    if (!notification) continue;
-    plan.notifications.push(notification);
-    lastNamed = update;
+    for (const { name, rating } of causes) namedRatings.set(name, rating);
+    if (causes.length > 0) notifications.push(buildNotification({ ...worsening, causes }, context));
   }
-  return plan;
+  return { notifications, announcedHours };
 }
 
 /** Each later worsening, timed for when its hour becomes "next", in case no check runs by then. */
 export function scheduleWorsenings(
-  announcedHours: AnnouncedHour[],
+  records: AnnouncedHour[],
   slots: readonly HourSlot[],
   endsAt: Instant,
   context: TextContext,
@@ -56,21 +130,13 @@ export function scheduleWorsenings(
     start: floorToHour(context.now) + 2 * HOUR_MS,
     end: endsAt + HOUR_MS,
   });
-  const scheduled: ScheduledNotification[] = [];
-  let expectedRecords = announcedHours;
-
-  for (const hour of listRatedHours(laterSlots)) {
-    const update = buildAnnouncedHour(hour);
-    const worsenedKeys = listWorsenedKeys(update.ratings, getBaseline(expectedRecords, slots, update.time));
-    expectedRecords = recordAnnouncedHour(expectedRecords, update);
-    const notification = buildWorseningNotification(hour, worsenedKeys, [], context);
-    if (!notification) continue;
-    scheduled.push({
-      ...notification,
-      id: `worsening-${update.time}`,
-      fireAt: update.time - HOUR_MS,
-      announcedHour: update,
-    });
-  }
-  return scheduled;
+  return findWorsenings(records, slots, laterSlots, context.units).worsenings.map((worsening) => {
+    const announcedHour = buildAnnouncedHour(worsening.hour);
+    return {
+      ...buildNotification(worsening, context),
+      id: `worsening-${announcedHour.time}`,
+      fireAt: announcedHour.time - HOUR_MS,
+      announcedHour,
+    };
+  });
 }

@@ -1,14 +1,11 @@
 import type { SavedLocation } from '@/domain/location';
-import type { NotificationContent } from '@/domain/notifications/notification';
-import { buildEndedNotification } from '@/domain/notifications/notificationText';
+import { addWarning, type NotificationContent } from '@/domain/notifications/notification';
 import {
-  listDeliveredNotifications,
-  type NotificationPlan,
+  buildInAppWarning,
   type PlanInput,
   planNotifications,
 } from '@/domain/notifications/planNotifications';
 import type { PaddleSession } from '@/domain/paddleSession';
-import { isOlderThan, MINUTE_MS } from '@/domain/time';
 
 import { selectAlerts } from '../selectors/alerts';
 import { selectRatedForecast } from '../selectors/forecast';
@@ -42,21 +39,22 @@ function buildPlanInput(
   };
 }
 
-/** What to show inside the app: the posted notification, or one that the OS has just delivered. */
-function findWarning(input: PlanInput, plan: NotificationPlan): NotificationContent | null {
-  if (input.isStopRequested) return null;
-  if (plan.notification || input.session?.state !== 'active') return plan.notification;
-  if (plan.session?.endReason) return buildEndedNotification(plan.session.endReason, input);
-  const delivered = listDeliveredNotifications(input.session, input.pendingIds);
-  return delivered.find(({ fireAt }) => !isOlderThan(fireAt, MINUTE_MS, input.now)) ?? null;
+function showWarning({ getState, setState, services }: StoreContext, warning: NotificationContent): void {
+  setState({ warnings: addWarning(getState().warnings, warning) });
+  services.device.playWarningHaptic();
 }
 
-function showWarning({ getState, setState, services }: StoreContext, warning: NotificationContent): void {
-  // A notice about the session never replaces a weather warning that is still on screen.
-  const keptWarnings =
-    warning.level === 'notice' ? getState().warnings.filter(({ level }) => level !== 'notice') : [];
-  setState({ warnings: [...keptWarnings, warning] });
-  services.device.playWarningHaptic();
+/** When the OS does not answer, the last answer stands, so that one failure does not cancel the schedule. */
+export function readNotificationPermission({ getState, services }: StoreContext): Promise<boolean> {
+  return services.notifications.hasPermission().catch(() => getState().hasNotificationPermission !== false);
+}
+
+/** Resolves `false` when the OS refuses `notification`. */
+function postNotification({ services }: StoreContext, notification: NotificationContent): Promise<boolean> {
+  return services.notifications.post(notification).then(
+    () => true,
+    () => false,
+  );
 }
 
 async function replaceScheduled(
@@ -76,7 +74,7 @@ async function replaceScheduled(
 
 async function runPlan(context: StoreContext, isStopRequested: boolean): Promise<void> {
   const { getState, setState, services } = context;
-  const hasPermission = await services.notifications.hasPermission().catch(() => false);
+  const hasPermission = await readNotificationPermission(context);
   // Without permission or an answer from the OS, nothing counts as delivered.
   const registeredIds = getState().session?.registeredIds ?? [];
   const pendingIds = hasPermission
@@ -90,17 +88,13 @@ async function runPlan(context: StoreContext, isStopRequested: boolean): Promise
   const input = buildPlanInput(state, location, pendingIds, isStopRequested);
   const plan = planNotifications(input);
 
-  const isPosted =
-    plan.notification && hasPermission
-      ? await services.notifications.post(plan.notification).then(
-          () => true,
-          () => false,
-        )
-      : false;
-  // A notification that reached no one is not recorded, so the next check tries again.
-  if (plan.notification && !isPosted && !state.isForeground && !isStopRequested) return;
+  if (plan.notification) {
+    const isPosted = hasPermission && (await postNotification(context, plan.notification));
+    // A notification that reached no one is not recorded, so the next check tries again.
+    if (!isPosted && !state.isForeground && !isStopRequested) return;
+  }
 
-  const warning = state.isForeground ? findWarning(input, plan) : null;
+  const warning = state.isForeground ? buildInAppWarning(input, plan) : null;
   if (warning) showWarning(context, warning);
   setState({ session: plan.session, notifiedEvents: plan.notifiedEvents });
   // Saved before cancelling: after a crash, a cancelled notification would otherwise count as delivered.

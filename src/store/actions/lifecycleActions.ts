@@ -1,4 +1,4 @@
-import { getSessionEnd, type PaddleSession } from '@/domain/paddleSession';
+import { hasSessionExpired, type PaddleSession } from '@/domain/paddleSession';
 import { type Instant, isOlderThan, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import {
@@ -8,7 +8,7 @@ import {
   selectWatchedLocation,
 } from '../selectors/locations';
 import type { StoreContext } from '../StoreContext';
-import { applyNotificationPlan } from './applyNotificationPlan';
+import { applyNotificationPlan, readNotificationPermission } from './applyNotificationPlan';
 import { followPosition } from './positionActions';
 import { checkConditions, refreshLocation } from './refreshActions';
 
@@ -34,7 +34,7 @@ async function runSessionTimers(context: StoreContext, session: PaddleSession): 
   const state = context.getState();
   const { now } = state;
   const location = selectWatchedLocation(state);
-  if (now >= getSessionEnd(session).time || !location) return applyNotificationPlan(context);
+  if (hasSessionExpired(session, now) || !location) return applyNotificationPlan(context);
 
   const { forecast, landAlerts } = selectRequests(state, location);
   if (session.scheduled.some(({ fireAt }) => fireAt <= now)) await applyNotificationPlan(context);
@@ -62,14 +62,23 @@ export async function handleTick(context: StoreContext): Promise<void> {
   ]);
 }
 
+/** Applies a change made in system settings without waiting for the network, as the phone may be locked next. */
+async function syncNotificationPermission(context: StoreContext): Promise<void> {
+  const previous = context.getState().hasNotificationPermission;
+  if (previous === null || (await readNotificationPermission(context)) === previous) return;
+  context.setState({ hasNotificationPermission: !previous });
+  await applyNotificationPlan(context);
+}
+
 /** On launch and on each return to the foreground. */
 export async function handleForeground(context: StoreContext): Promise<void> {
   const now = Date.now();
   context.setState({ now, lastTickAt: now, isForeground: true });
   const session = selectActiveSession(context.getState());
   // A session that ran out while the app was closed ends without waiting for the network.
-  if (session && now >= getSessionEnd(session).time) await applyNotificationPlan(context);
+  if (session && hasSessionExpired(session, now)) await applyNotificationPlan(context);
   await Promise.all([
+    syncNotificationPermission(context),
     selectActiveSession(context.getState()) && checkConditions(context),
     refreshDueSources(context),
     followPosition(context),

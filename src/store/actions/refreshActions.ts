@@ -1,8 +1,14 @@
 import type { SavedLocation } from '@/domain/location';
+import { hasSessionExpired } from '@/domain/paddleSession';
 
 import { type RefreshScope, refreshSources } from '../refresh/refreshSources';
 import { selectAlertCheck } from '../selectors/alerts';
-import { selectIsWatching, selectRequests, selectWatchedLocation } from '../selectors/locations';
+import {
+  selectActiveSession,
+  selectIsWatching,
+  selectRequests,
+  selectWatchedLocation,
+} from '../selectors/locations';
 import type { AppData } from '../state';
 import type { StoreContext } from '../StoreContext';
 import { applyNotificationPlan } from './applyNotificationPlan';
@@ -30,8 +36,13 @@ export async function refreshLocation(
 
 /** The one check that the foreground timer and the background task both run. */
 export async function checkConditions(context: StoreContext): Promise<void> {
-  const location = selectWatchedLocation(context.getState());
-  if (location && selectIsWatching(context.getState())) await refreshLocation(context, location, 'all');
+  const state = context.getState();
+  const location = selectWatchedLocation(state);
+  const session = selectActiveSession(state);
+  // An expired session only needs to be ended, which takes no request.
+  const isSessionRunning = session !== null && !hasSessionExpired(session, Date.now());
+  if (location && (isSessionRunning || !state.preferences.alertsOnlyWhilePaddling))
+    await refreshLocation(context, location, 'all');
   else await applyNotificationPlan(context);
 }
 

@@ -1,3 +1,4 @@
+import type { NotificationLevel } from '@/domain/notifications/notification';
 import { markAlertNotified } from '@/domain/notifications/notifiedEvents';
 import {
   createSession,
@@ -21,43 +22,52 @@ export async function requestNotificationPermission({ services, setState }: Stor
 
 /** Resolves once the session is stored and its notifications are scheduled; the first check then runs on. */
 export async function startSession(context: StoreContext, options: SessionOptions): Promise<void> {
-  // Read before the permission prompt: only what the sheet showed counts as announced.
-  const shownState = { ...context.getState(), now: Date.now() };
+  // Read before any await: only what the sheet showed counts as announced.
+  const now = Date.now();
+  const shownState = { ...context.getState(), now };
   const location = selectActiveLocation(shownState);
   if (!location) return;
   const { days, slots } = selectRatedForecast(shownState, location);
+  const timing = getSessionTiming(
+    options,
+    days.map((day) => day.forecast),
+    now,
+  );
   const shownAlerts = selectAlerts(shownState, location);
 
-  await requestNotificationPermission(context);
   await context.runSessionTask(async () => {
     const state = context.getState();
     if (selectActiveSession(state)) return;
-    const timing = getSessionTiming(
-      options,
-      days.map((day) => day.forecast),
-      shownState.now,
-    );
     context.setState({
+      now,
       session: createSession(location.id, timing, slots),
       notifiedEvents: shownAlerts.reduce(
-        (events, alert) => markAlertNotified(events, alert, shownState.now),
+        (events, alert) => markAlertNotified(events, alert, now),
         state.notifiedEvents,
       ),
       warnings: [],
     });
   });
+  // The session is already running, because the paddler may leave the prompt unanswered.
+  await requestNotificationPermission(context);
   await applyNotificationPlan(context);
   void checkConditions(context);
 }
 
+export function dismissWarnings({ getState, setState }: StoreContext, level: NotificationLevel): void {
+  setState({ warnings: getState().warnings.filter((warning) => warning.level !== level) });
+}
+
+// Extend and Stop both make a notice such as "30 min left" untrue.
+
 export function extendSession(context: StoreContext): Promise<void> {
-  return applyNotificationPlan(context, { updateSession: extendSessionByHour });
+  dismissWarnings(context, 'notice');
+  return applyNotificationPlan(context, {
+    updateSession: (session) => extendSessionByHour(session, Date.now()),
+  });
 }
 
 export function stopSession(context: StoreContext): Promise<void> {
+  dismissWarnings(context, 'notice');
   return applyNotificationPlan(context, { isStopRequested: true });
-}
-
-export function dismissWarnings({ setState }: StoreContext): void {
-  setState({ warnings: [] });
 }

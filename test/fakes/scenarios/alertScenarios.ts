@@ -43,7 +43,8 @@ function configureFrontAlerts(services: FakeServices, hoursAhead: number) {
   ];
 }
 
-async function seedSession(store: AppStore) {
+/** Leaves a 3-hour session running, after its first check. */
+export async function seedSession(store: AppStore) {
   await seedLaunch(store);
   await store.actions.startSession({ timeoutHours: 3, autoOffSunset: false });
   await store.actions.checkConditions();

@@ -1,0 +1,89 @@
+import { buildTornadoWarning, parseAlertFeature } from '@test/support/sampleAlerts';
+
+import { type Alert, groupBySeverity, listActiveAlerts, mergeAlertFeed, sortAlerts } from './alerts';
+import { DAY_MS } from './time';
+
+const NOW = Date.parse('2027-05-28T13:41:00Z');
+
+function buildAlert(id: string, overrides: Partial<Alert> = {}): Alert {
+  return { ...parseAlertFeature(buildTornadoWarning({ id, startsAt: NOW })), ...overrides };
+}
+
+function listActive(...alerts: Alert[]) {
+  return listActiveAlerts(alerts, 'open', NOW);
+}
+
+function listIds(alerts: Alert[]) {
+  return alerts.map(({ id }) => id);
+}
+
+describe('listActiveAlerts', () => {
+  it('drops an alert at the instant that it ends', () => {
+    const alerts = listActive(
+      buildAlert('ended', { endsAt: NOW }),
+      buildAlert('active', { endsAt: NOW + 1 }),
+    );
+
+    expect(listIds(alerts)).toEqual(['active']);
+  });
+
+  it('keeps an alert with no end', () => {
+    expect(listActive(buildAlert('open-ended', { startsAt: NOW - 30 * DAY_MS, endsAt: null }))).toHaveLength(
+      1,
+    );
+  });
+
+  it('keeps an alert that has not started', () => {
+    expect(
+      listActive(buildAlert('later', { startsAt: NOW + DAY_MS, endsAt: NOW + 2 * DAY_MS })),
+    ).toHaveLength(1);
+  });
+
+  it('drops a repeated id', () => {
+    expect(listActive(buildAlert('same'), buildAlert('same'))).toHaveLength(1);
+  });
+
+  it('keeps two messages of one event apart', () => {
+    expect(listIds(listActive(buildAlert('north'), buildAlert('south')))).toEqual(['north', 'south']);
+  });
+});
+
+it('sorts by severity, then by start', () => {
+  const alerts = listActive(
+    buildAlert('minor', { severity: 'Minor', startsAt: NOW - 1 }),
+    buildAlert('later', { startsAt: NOW + 1 }),
+    buildAlert('earlier'),
+  );
+
+  expect(listIds(sortAlerts(alerts))).toEqual(['earlier', 'later', 'minor']);
+});
+
+it('groups by severity, most severe first, with no empty group', () => {
+  const severities = ['Unknown', 'Minor', 'Extreme', 'Moderate'] as const;
+  const alerts = listActive(...severities.map((severity) => buildAlert(severity, { severity })));
+
+  expect(groupBySeverity(alerts).map(({ severity }) => severity)).toEqual([
+    'Extreme',
+    'Moderate',
+    'Minor',
+    'Unknown',
+  ]);
+});
+
+describe('mergeAlertFeed', () => {
+  const cached = [buildAlert('cached')];
+
+  it('replaces the cache with a complete feed', () => {
+    expect(mergeAlertFeed({ alerts: [], isIncomplete: false }, cached)).toEqual([]);
+  });
+
+  it('keeps a cached alert that an incomplete feed omits', () => {
+    expect(mergeAlertFeed({ alerts: [], isIncomplete: true }, cached)).toEqual(cached);
+  });
+
+  it('replaces a cached alert that an incomplete feed updates', () => {
+    expect(listIds(mergeAlertFeed({ alerts: [buildAlert('update')], isIncomplete: true }, cached))).toEqual([
+      'update',
+    ]);
+  });
+});
