@@ -15,12 +15,21 @@ export const expoDevice: DeviceService = {
     Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
     void SystemUI.setBackgroundColorAsync(backgroundColor);
   },
-  setKeepAwake: (isKeptAwake) =>
-    void (isKeptAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG)),
+  setKeepAwake(isKeptAwake) {
+    const request = isKeptAwake
+      ? activateKeepAwakeAsync(KEEP_AWAKE_TAG)
+      : deactivateKeepAwake(KEEP_AWAKE_TAG);
+    // Android rejects both once its activity is gone, when there is no screen to keep on.
+    request.catch(() => undefined);
+  },
   playWarningHaptic: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
   playSelectionHaptic: () => void Haptics.selectionAsync(),
   copyText: async (text) => void (await Clipboard.setStringAsync(text)),
   openSystemSettings: () => void Linking.openSettings(),
-  openExactAlarmSettings: () => void Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+  // The page exists from Android 12.
+  openExactAlarmSettings: () =>
+    void Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() =>
+      Linking.openSettings(),
+    ),
   hideSplashScreen: () => SplashScreen.hide(),
 };
