@@ -29,8 +29,10 @@ function WarningCard({ warning, onOpen }: WarningBarProps & { warning: Notificat
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
 
+  const handleDismiss = (): void => void dismissWarnings(level);
+
   const handleOpen = (): void => {
-    void dismissWarnings();
+    handleDismiss();
     onOpen(target);
   };
 
@@ -47,7 +49,7 @@ function WarningCard({ warning, onOpen }: WarningBarProps & { warning: Notificat
           </AppText>
         </View>
       </Touchable>
-      <IconButton label="Dismiss warning" icon={X} plainColor={onFill} onPress={dismissWarnings} />
+      <IconButton label={`Dismiss ${title}`} icon={X} plainColor={onFill} onPress={handleDismiss} />
     </View>
   );
 }
@@ -60,7 +62,7 @@ export function WarningBar({ onOpen }: WarningBarProps): ReactElement {
     <View style={[styles.bar, { backgroundColor: usePalette().background, paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={styles.list}>
         {warnings.map((warning) => (
-          <WarningCard key={warning.title} warning={warning} onOpen={onOpen} />
+          <WarningCard key={warning.level} warning={warning} onOpen={onOpen} />
         ))}
         <WriteFailureNotice />
       </ScrollView>

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Play from 'lucide-react-native/icons/play';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunset from 'lucide-react-native/icons/sunset';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { AlertsPreferenceRow } from '@/components/AlertsPreferenceRow';
 import { Banner } from '@/components/Banner';
@@ -46,12 +47,16 @@ interface PaddlingSheetProps {
 }
 
 export function PaddlingSheet({ location, onClose }: PaddlingSheetProps): ReactElement {
+  const navigation = useNavigation();
   const { startSession, updatePreferences } = useActions();
   const { keepScreenOn } = usePreferences();
   const forecast = useRatedForecast(location);
   const now = useNow();
   const [options, setOptions] = useState({ timeoutHours: DEFAULT_TIMEOUT_HOURS, autoOffSunset: true });
   const [isConfirming, setIsConfirming] = useState(false);
+
+  // The sheet is drawn above the navigator, so it would cover the screen that a notification opens.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   const { timeZone } = location;
   const days = forecast.days.map((day) => day.forecast);

@@ -1,4 +1,5 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Globe from 'lucide-react-native/icons/globe';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 
@@ -11,7 +12,9 @@ import type { SavedLocation } from '@/domain/location';
 import { formatCount } from '@/domain/timeText';
 import type { TripSummary } from '@/domain/tripSummary';
 import { useAlertCheck, useAlerts } from '@/hooks/useAlerts';
+import { useAppData } from '@/hooks/useAppStore';
 import { useNow } from '@/hooks/useNow';
+import { selectIsOutsideUs } from '@/store/selectors/alerts';
 import { getTone } from '@/theme';
 
 interface TripForecastProps {
@@ -25,6 +28,7 @@ export function TripForecast({ location, trip, isStale }: TripForecastProps): Re
   const now = useNow();
   const alerts = useAlerts(location);
   const isCheckingAlerts = useAlertCheck(location).status === 'checking';
+  const isOutsideUs = useAppData((state) => selectIsOutsideUs(state, location));
   return (
     <>
       <Banner
@@ -33,6 +37,7 @@ export function TripForecast({ location, trip, isStale }: TripForecastProps): Re
         title={trip.title}
         lines={isCheckingAlerts ? [trip.detail, `${ALERT_CHECK_TITLES.checking}…`] : [trip.detail]}
       />
+      {isOutsideUs && <Banner tone="Caution" icon={Globe} title={ALERT_CHECK_TITLES.outsideUs} />}
       {alerts.length > 0 && (
         <Banner
           tone={alerts.some((alert) => alert.ratingEffect === 'Avoid') ? 'Avoid' : 'Caution'}
