@@ -90,6 +90,10 @@ describe('fields', () => {
     expect(parseAlerts({ features }, isMarineFeed).alerts[0]!.isMarine).toBe(isMarineFeed);
   });
 
+  it('reads a feed as a land feed by default', () => {
+    expect(parseProperties({ geocode: null }).isMarine).toBe(false);
+  });
+
   it('keys an event by the stable part of its VTEC code', () => {
     const VTEC = ['/O.EXT.KLOT.SC.Y.0114.251216T1600Z-251217T0900Z/'];
 

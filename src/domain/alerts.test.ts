@@ -81,6 +81,14 @@ describe('mergeAlertFeed', () => {
     expect(mergeAlertFeed({ alerts: [], isIncomplete: true }, cached)).toEqual(cached);
   });
 
+  it('matches an update by any one of its event keys', () => {
+    const feed = { alerts: [buildAlert('third', { eventKeys: ['third', 'second'] })], isIncomplete: true };
+
+    expect(listIds(mergeAlertFeed(feed, [buildAlert('second', { eventKeys: ['second', 'first'] })]))).toEqual(
+      ['third'],
+    );
+  });
+
   it('replaces a cached alert that an incomplete feed updates', () => {
     expect(listIds(mergeAlertFeed({ alerts: [buildAlert('update')], isIncomplete: true }, cached))).toEqual([
       'update',

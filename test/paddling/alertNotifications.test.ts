@@ -144,6 +144,15 @@ describe('outside a session', () => {
     expect(listDeliveredTitles(app.services)).toHaveLength(expectedCount);
   });
 
+  it('requests nothing when no location is saved', async () => {
+    const { services, store } = await createTestStore({ seed: null });
+    await store.actions.updatePreferences({ alertsOnlyWhilePaddling: false });
+
+    await runCheck(store);
+
+    expect(services.nws.requests).toEqual([]);
+  });
+
   it('notifies from a cold background start', async () => {
     const { services } = await watchOutsideSession();
 

@@ -13,6 +13,7 @@ import {
   runTicks,
   setClock,
   startPaddling,
+  watchOutsideSession,
   type WeatherByHour,
 } from '../support/paddling';
 import { buildTornadoWarning } from '../support/sampleAlerts';
@@ -34,6 +35,15 @@ describe('in-app warnings', () => {
 
     expect(listWarningTitles(app.store)).toEqual(['Avoid from 10 AM']);
     expect(app.services.device.warningHapticCount).toBe(1);
+  });
+
+  it('shows an alert outside a session', async () => {
+    const app = await watchOutsideSession();
+    await settle(app.store.actions.handleForeground());
+
+    await checkWithAlerts(app, buildTornadoWarning());
+
+    expect(listWarningTitles(app.store)).toEqual(['Tornado Warning']);
   });
 
   it('shows nothing in the background', async () => {

@@ -49,6 +49,15 @@ it('schedules at Start without waiting for the network', async () => {
   ]);
 });
 
+it('stores the ids of delivered notices, and not those of worsenings', async () => {
+  const { store } = await startPaddling({ weather: { 11: AVOID_WIND } });
+  setClock('10:20');
+
+  await runCheck(store);
+
+  expect(store.getState().session?.sentNoticeIds).toEqual(['check-gap']);
+});
+
 describe('forecast worsenings', () => {
   function listScheduledWorsenings(services: FakeServices) {
     return listSchedule(services).filter((text) => text.includes(' from '));
@@ -238,13 +247,14 @@ describe('a notice that the OS is late with', () => {
     expect(listDeliveredTitles(services)).toEqual(['20 min left']);
   });
 
-  it('is posted at the instant that it is due', async () => {
+  it('is posted, and no longer scheduled, at the instant that it is due', async () => {
     const { services, store } = await startWithLateDelivery();
     setClock('10:11');
 
     await runCheck(store);
 
     expect(listDeliveredTitles(services)).toEqual(['30 min left']);
+    expect(store.getState().session?.scheduled).toMatchObject([{ title: ENDED_TITLE }]);
   });
 
   it('is replaced by "ended" once the session is over', async () => {

@@ -139,6 +139,23 @@ describe('one notification names every cause', () => {
     ]);
   });
 
+  it('leaves out a measured wind that is Ideal', async () => {
+    const app = await startPaddling();
+    app.services.nws.stations = [buildStation({ windMph: 4 })];
+
+    await checkWithWeather(app, { 9: CAUTION_WIND });
+
+    expect(listDeliveredTexts(app.services)).toEqual(['Caution now: Wind of 12 mph.']);
+  });
+
+  it('leaves out missing data that was already known', async () => {
+    const app = await startPaddling({ weather: { 10: { gustMph: null } } });
+
+    await checkWithWeather(app, { 10: { gustMph: null, ...CAUTION_STORM } });
+
+    expect(listDeliveredTexts(app.services)).toEqual(['Getting worse from 10 AM: Storm chance of 25%.']);
+  });
+
   it('names an alert and a storm that arrive together', async () => {
     const app = await startPaddling();
     app.services.nws.landAlerts = [buildTornadoWarning()];
@@ -227,6 +244,26 @@ describe('after a gap in checks', () => {
     await checkWithWeather(app, { 12: AVOID_WIND, 13: AVOID_WIND, 14: AVOID_WIND });
 
     expect(listWeatherTitles(app.services)).toEqual(['Avoid now']);
+  });
+
+  it('does not repeat wind that continued under a notified alert', async () => {
+    const app = await startPaddling({ weather: { 10: AVOID_WIND, 11: AVOID_WIND, 12: AVOID_WIND } });
+    await checkWithAlerts(app, buildWindAdvisory());
+    setClock('12:05');
+
+    await runCheck(app.store);
+
+    expect(listWeatherTitles(app.services)).toEqual(['Wind Advisory']);
+  });
+
+  it('neither posts nor schedules a worsening that is already over', async () => {
+    const app = await startPaddling({ timeoutHours: 8 });
+    setClock('13:10');
+
+    await checkWithWeather(app, { 12: AVOID_WIND });
+
+    expect(listWeatherTitles(app.services)).toEqual([]);
+    expect(app.store.getState().session?.scheduled.filter(({ level }) => level !== 'notice')).toEqual([]);
   });
 
   it('announces wind that dropped and returned during the gap', async () => {

@@ -39,7 +39,6 @@ function listCauses(hour: RatedHour, worsenedKeys: readonly TrackedKey[], units:
   const isOverallWorse = worsenedKeys.includes('overall');
   const limitingFactors = isOverallWorse ? listLimitingFactors(hour) : [];
   const causes = hour.factors
-    .filter((factor) => factor.rating !== 'Ideal')
     .filter(
       (factor) =>
         limitingFactors.includes(factor) ||
@@ -104,7 +103,7 @@ export function planWatchedHours(
     context.units,
   );
   const notifications: NotificationContent[] = [];
-  // One notification names each cause once, unless it is worse in the next hour.
+  // A factor is named when it is worse than Ideal, and again only when it is worse in the next hour.
   const namedRatings = new Map<string, Rating | null>(
     newAlerts.map((alert) => [alert.event, alert.ratingEffect]),
   );

@@ -79,7 +79,7 @@ export function AlertCard({ alert, timeZone, now }: AlertCardProps): ReactElemen
           <View style={layout.fill}>
             <AppText variant="heading">{alert.event}</AppText>
             {alert.areaDesc !== null && (
-              <AppText variant="detail" isSecondary numberOfLines={1}>
+              <AppText variant="detail" isSecondary numberOfLines={2}>
                 {alert.areaDesc}
               </AppText>
             )}

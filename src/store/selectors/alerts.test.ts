@@ -7,7 +7,7 @@ import { parseClockTime, reopenStore, setClock } from '@test/support/paddling';
 import { buildSmallCraftAdvisory, buildTornadoWarning } from '@test/support/sampleAlerts';
 import { createTestStore, getActiveLocation, settle, skipTime, TEST_NOW } from '@test/support/testWorld';
 
-import { selectAlertCheck, selectAlerts } from './alerts';
+import { selectAlertCheck, selectAlerts, selectIsOutsideUs } from './alerts';
 import { selectRatedForecast } from './forecast';
 import type { AppStore } from '../createAppStore';
 
@@ -137,12 +137,44 @@ describe('selectAlertCheck', () => {
     expect(getCheck(store)).toMatchObject({ status: 'checking', checkedAt: null });
   });
 
-  it('is checking when the cached feeds are old', async () => {
+  it.each([
+    ['checked', 6],
+    ['checking', 7],
+  ])('is %s when an inland feed is %i minutes old', async (expected, ageMin) => {
     const { store } = await createTestStore();
 
-    store.setState({ now: TEST_NOW + 7 * MINUTE_MS });
+    store.setState({ now: TEST_NOW + ageMin * MINUTE_MS });
 
-    expect(getCheck(store).status).toBe('checking');
+    expect(getCheck(store).status).toBe(expected);
+  });
+
+  it('is checking when the cached feed answered for another point', async () => {
+    const { store } = await createTestStore();
+
+    const check = selectAlertCheck(store.getState(), { ...getActiveLocation(store), lat: 39.5 });
+
+    expect(check.status).toBe('checking');
+  });
+
+  it('has no successful time when the marine feed has never loaded', async () => {
+    const { store } = await createTestStore({
+      configure(services) {
+        configureBay(services);
+        services.nws.failWith('dropped', ['marineAlerts']);
+      },
+    });
+
+    expect(getCheck(store).checkedAt).toBeNull();
+  });
+
+  it('is checked when only the renewal of an earlier water detection fails', async () => {
+    const { services, store } = await createTestStore({ configure: configureBay });
+    skipTime(91 * DAY_MS);
+    services.nws.failWith('dropped', ['points']);
+
+    await refresh(store);
+
+    expect(getCheck(store).status).toBe('checked');
   });
 
   it.each(['landAlerts', 'marineAlerts'] as const)(
@@ -182,5 +214,40 @@ describe('selectAlertCheck', () => {
     await refresh(store);
 
     expect(getCheck(store).isIncomplete).toBe(true);
+  });
+});
+
+describe('selectIsOutsideUs', () => {
+  const fix = { lat: 49.1, lon: -123.1 };
+
+  it('is false for a covered location', async () => {
+    const { store } = await createTestStore();
+
+    expect(selectIsOutsideUs(store.getState(), getActiveLocation(store))).toBe(false);
+  });
+
+  it("is true when NWS rejected the phone's position", async () => {
+    const { store } = await createTestStore();
+
+    store.setState({ position: { status: 'outsideUs', fix } });
+
+    expect(selectIsOutsideUs(store.getState(), getActiveLocation(store))).toBe(true);
+  });
+
+  it('is true for the ZIP nearest to a rejected fix', async () => {
+    const { store } = await createTestStore();
+
+    expect(selectIsOutsideUs(store.getState(), { ...getActiveLocation(store), outsideUsFix: fix })).toBe(
+      true,
+    );
+  });
+
+  it("is true when NWS rejects the location's own point", async () => {
+    const { services, store } = await createTestStore();
+    services.nws.isCovered = () => false;
+
+    await refresh(store);
+
+    expect(selectIsOutsideUs(store.getState(), getActiveLocation(store))).toBe(true);
   });
 });
