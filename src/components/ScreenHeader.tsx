@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING, type TextVariant } from '@/theme';
+import { MAX_HEADER_FONT_SCALE, SPACING, type TextVariant } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -17,11 +17,11 @@ interface TitleProps {
 function TitleBlock({ title, subtitle, variant }: TitleProps & { variant: TextVariant }): ReactElement {
   return (
     <>
-      <AppText role="heading" variant={variant}>
+      <AppText role="heading" variant={variant} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {title}
       </AppText>
       {subtitle !== undefined && (
-        <AppText variant="detail" isSecondary numberOfLines={2}>
+        <AppText variant="detail" isSecondary numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {subtitle}
         </AppText>
       )}

@@ -23,6 +23,9 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** Headers do not scroll, so they grow less, as the platforms' own navigation bars do. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
+
 /** Text that is already large grows less with the system text size, so that one word still fits a line. */
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   rating: 1.1,

@@ -13,7 +13,7 @@ import { formatDayAndTime } from '@/domain/timeText';
 import { useActions } from '@/hooks/useAppStore';
 import { useForecastStatus } from '@/hooks/useForecast';
 import { useNow } from '@/hooks/useNow';
-import { SIZES, usePalette } from '@/theme';
+import { MAX_HEADER_FONT_SCALE, SIZES, usePalette } from '@/theme';
 
 export function NowHeader({ location }: { location: SavedLocation }): ReactElement {
   const navigation = useNavigation();
@@ -32,14 +32,19 @@ export function NowHeader({ location }: { location: SavedLocation }): ReactEleme
         style={layout.fill}
       >
         <View style={layout.tightRow}>
-          <AppText variant="value" numberOfLines={2} style={layout.shrink}>
+          <AppText
+            variant="value"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={layout.shrink}
+          >
             {location.name}
           </AppText>
           <View>
             <ChevronDown size={SIZES.iconLarge} color={usePalette().accent} />
           </View>
         </View>
-        <AppText variant="detail" isSecondary>
+        <AppText variant="detail" isSecondary maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {subtitle}
         </AppText>
       </Touchable>
