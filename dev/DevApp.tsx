@@ -8,7 +8,7 @@ import { listScenarios } from '@test/fakes/scenarios';
 import type { Scenario } from '@test/fakes/scenarios/scenario';
 import { SAMPLE_SCENARIO } from '@test/fakes/scenarios/weatherScenarios';
 
-import { DevBar } from './DevBar';
+import { ThemedDevBar } from './DevBar';
 import { type DevSession, LIVE_SCENARIO, startDevScenario } from './startDevScenario';
 
 async function findInitialScenario(): Promise<Scenario> {
@@ -31,7 +31,7 @@ export function DevApp(): ReactElement | null {
   if (!session) return null;
   return (
     <SafeAreaProvider>
-      <DevBar session={session} onSelect={handleSelect} />
+      <ThemedDevBar session={session} onSelect={handleSelect} />
       <View style={layout.fill}>
         <App store={session.store} services={session.services} />
       </View>

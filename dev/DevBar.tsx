@@ -1,10 +1,12 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
 import { layout } from '@/components/layout';
-import { SPACING, usePalette } from '@/theme';
+import { useResolvedColorScheme } from '@/hooks/useAppColorScheme';
+import { ColorSchemeContext, SPACING, usePalette } from '@/theme';
 import type { Scenario } from '@test/fakes/scenarios/scenario';
 
 import { NotificationPanel, ScenarioPanel } from './DevPanels';
@@ -17,7 +19,7 @@ interface DevBarProps {
   onSelect: (scenario: Scenario) => void;
 }
 
-export function DevBar({ session: { scenario, notifications }, onSelect }: DevBarProps): ReactElement {
+function DevBar({ session: { scenario, notifications }, onSelect }: DevBarProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const [openPanel, setOpenPanel] = useState<'scenarios' | 'notifications' | null>(null);
@@ -65,6 +67,16 @@ export function DevBar({ session: { scenario, notifications }, onSelect }: DevBa
         <NotificationPanel notifications={notifications} onClose={() => setOpenPanel(null)} />
       )}
     </View>
+  );
+}
+
+/** Follows the app's theme, because the status bar's icons are drawn over it. */
+export function ThemedDevBar(props: DevBarProps): ReactElement {
+  const theme = useStore(props.session.store, (state) => state.preferences.theme);
+  return (
+    <ColorSchemeContext value={useResolvedColorScheme(theme)}>
+      <DevBar {...props} />
+    </ColorSchemeContext>
   );
 }
 

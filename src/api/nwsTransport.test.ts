@@ -39,6 +39,12 @@ describe('over HTTP', () => {
     expect(server.requests[0].headers['user-agent']).toMatch(/^axios\//);
   });
 
+  it("bypasses the phone's HTTP cache", async () => {
+    await request();
+
+    expect(server.requests[0].headers['cache-control']).toBe('no-cache');
+  });
+
   it('asks for GeoJSON', async () => {
     await request();
 

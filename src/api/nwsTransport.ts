@@ -12,7 +12,7 @@ const RETRY_DELAY_MS = SECOND_MS;
 const MAX_BODY_LENGTH = 5_000_000;
 
 export interface NwsTransportOptions {
-  /** NWS requires one that names the app. `null` is for a browser, which sets its own. */
+  /** NWS requires one that names the app. `null` is for a browser, which may reject custom headers. */
   userAgent: string | null;
   origin?: string;
   adapter?: AxiosAdapter;
@@ -60,7 +60,11 @@ export function createNwsTransport(options: NwsTransportOptions): RequestJson {
     adapter,
     timeout: timeoutMs,
     responseType: 'text',
-    headers: { Accept: 'application/geo+json', ...(userAgent && { 'User-Agent': userAgent }) },
+    // Without `no-cache`, the phone's HTTP cache could answer a refresh with old data, even offline.
+    headers: {
+      Accept: 'application/geo+json',
+      ...(userAgent && { 'User-Agent': userAgent, 'Cache-Control': 'no-cache' }),
+    },
   });
   attachRetry(http, {
     retries: 1,

@@ -2,6 +2,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useAppStore';
 import type { PositionFailure } from '@/store/actions/positionActions';
 
@@ -12,8 +13,9 @@ import { POSITION_FAILURE_MESSAGES } from './locationText';
 export function PositionFailureNotice({ failure }: { failure: PositionFailure }): ReactElement {
   const { device } = useServices();
   const isDenied = failure === 'denied';
+  useAnnouncement(POSITION_FAILURE_MESSAGES[failure]);
   return (
-    <View role="alert" aria-live="polite">
+    <View role="alert">
       <Banner
         tone="info"
         icon={LocateOff}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,6 +32,19 @@ function TitleBlock({ title, subtitle, variant }: TitleProps & { variant: TextVa
 
 export function TabHeader(props: TitleProps): ReactElement {
   return <TitleBlock {...props} variant="screenTitle" />;
+}
+
+/** For a tab that shows one launch's forecast. */
+export function LaunchTabHeader(props: TitleProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={layout.row}>
+      <View style={layout.fill}>
+        <TabHeader {...props} />
+      </View>
+      <IconButton label="Switch launch" icon={MapPin} onPress={() => navigation.navigate('Launches')} />
+    </View>
+  );
 }
 
 export function BackButton(): ReactElement {

@@ -28,7 +28,8 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   const palette = usePalette();
   // Segments are equal while their labels fit, and wrap onto another line when they do not.
-  const minWidth = `${99 / options.length}%` as const;
+  // Yoga takes the percentage of the group's parent, so it leaves room for the group's padding.
+  const minWidth = `${96 / options.length}%` as const;
   return (
     <View
       role="radiogroup"

@@ -4,11 +4,13 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { RADIUS, SPACING, usePalette } from '@/theme';
 
 import { AppText } from './AppText';
@@ -27,6 +29,15 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+/** Keeps VoiceOver inside the sheet. */
+function SheetContainer({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
 interface SheetProps {
   title: string;
   subtitle?: string;
@@ -37,11 +48,16 @@ interface SheetProps {
 
 /** Open while mounted. Android's back button closes it before it leaves the screen. */
 export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
+  const navigation = useNavigation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => modalRef.current?.present(), []);
+  useAnnouncement(title);
+
+  // The sheet is drawn above the navigator, so it would cover the screen that a notification opens.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -58,6 +74,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
       accessible={false}
       topInset={insets.top + SPACING.sm}
       onDismiss={onClose}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundStyle={[
         styles.background,
@@ -66,7 +83,6 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
       handleIndicatorStyle={[styles.handle, { backgroundColor: palette.secondaryText }]}
     >
       <BottomSheetScrollView
-        aria-modal
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       >
         <View style={layout.row}>
@@ -89,6 +105,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   background: { borderRadius: RADIUS.ratingCard, borderWidth: 1 },
   handle: { width: 40 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },

@@ -10,15 +10,26 @@ import {
 } from 'react-native';
 
 import type { Quantity } from '@/domain/units';
-import { MAX_FONT_SCALES, RADIUS, SIZES, SPACING, type TextVariant, TYPOGRAPHY, usePalette } from '@/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import {
+  MAX_FONT_SCALES,
+  RADIUS,
+  SIZES,
+  SPACING,
+  type TextVariant,
+  TYPOGRAPHY,
+  usePalette,
+  withOpacity,
+} from '@/theme';
 
 import { AppText } from './AppText';
 import { layout } from './layout';
 
 export function FieldError({ message }: { message: string }): ReactElement {
   const color = usePalette().tones.Avoid.text;
+  useAnnouncement(message);
   return (
-    <View accessible role="alert" aria-live="polite" style={layout.row}>
+    <View accessible role="alert" style={layout.row}>
       <CircleAlert size={SIZES.iconSmall + 1} color={color} />
       <AppText variant="detailStrong" color={color} style={layout.fill}>
         {message}
@@ -53,7 +64,10 @@ export function PlainInput({
       aria-label={label}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       placeholderTextColor={palette.secondaryText}
-      selectionColor={palette.accent}
+      // Android paints the selection in this color as given; iOS makes it translucent by itself.
+      selectionColor={Platform.OS === 'android' ? withOpacity(palette.accent, 0.3) : palette.accent}
+      cursorColor={palette.accent}
+      selectionHandleColor={palette.accent}
       style={[styles.plainInput, { fontFamily, fontSize, color: palette.primaryText }, style]}
       {...inputProps}
     />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_TRIP_HOURS, MIN_TRIP_HOURS } from '@/domain/preferences';
 import { formatCount } from '@/domain/timeText';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { SPACING } from '@/theme';
 
 import { AppText } from './AppText';
@@ -17,6 +18,7 @@ interface TripHoursCardProps {
 }
 
 export function TripHoursCard({ detail, hours, onChange }: TripHoursCardProps): ReactElement {
+  useChangeAnnouncement(formatCount(hours, 'hour'));
   return (
     <Card style={[layout.spreadRow, styles.card]}>
       <View accessible>
@@ -31,12 +33,7 @@ export function TripHoursCard({ detail, hours, onChange }: TripHoursCardProps): 
         canIncrease={hours < MAX_TRIP_HOURS}
         onStep={(direction) => onChange(hours + direction)}
       >
-        <AppText
-          variant="heading"
-          aria-label={formatCount(hours, 'hour')}
-          aria-live="polite"
-          style={styles.value}
-        >
+        <AppText variant="heading" aria-label={formatCount(hours, 'hour')} style={styles.value}>
           {hours} h
         </AppText>
       </Stepper>

@@ -38,6 +38,7 @@ export interface DaySummary extends IntervalRating {
   idealHourCount: number;
   ratedHourCount: number;
   incompleteHourCount: number;
+  landOnlyHourCount: number;
   maxGustMph: number | null;
   highF: number | null;
   lowF: number | null;
@@ -88,6 +89,7 @@ function summarizeDay(day: DayForecast, slots: readonly HourSlot[], now: Instant
     idealHourCount: hours.filter((hour) => hour.rating === 'Ideal').length,
     ratedHourCount: hours.length,
     incompleteHourCount: hours.filter((hour) => hour.isIncomplete).length,
+    landOnlyHourCount: hours.filter((hour) => hour.lacksWaterForecast).length,
     maxGustMph: findMaximum(hours.map((hour) => hour.gustMph)),
     highF: findMaximum(temperaturesF),
     lowF: findMinimum(temperaturesF),

@@ -120,6 +120,12 @@ describe('open water', () => {
     ).toMatchObject(expected);
   });
 
+  it('derives wind chill from the wind on the water', () => {
+    const hour = rate({ tempF: 50, windMph: 3 }, buildMarineContext({ windMph: 9 }));
+
+    expect(hour).toMatchObject({ rating: 'Caution', forecast: { feelsLikeF: 46, feelsKind: 'windChill' } });
+  });
+
   it('takes the gust from the water cell when it is higher', () => {
     expect(rate({}, buildMarineContext({ gustMph: 22 }))).toMatchObject({ rating: 'Avoid', gustMph: 22 });
   });
@@ -164,6 +170,13 @@ describe('offshore wind', () => {
     [299, 'Ideal'],
   ])('rates 8 mph from %d° as %s when facing south', (windDirDeg, expected) => {
     expect(rate({ windMph: 8, windDirDeg }, { facingDeg: 180 }).rating).toBe(expected);
+  });
+
+  it.each([
+    [6, false],
+    [7, true],
+  ])('with %d mph from an unknown direction, isIncomplete is %s', (windMph, expected) => {
+    expect(rate({ windMph, windDirDeg: null }, { facingDeg: 90 }).isIncomplete).toBe(expected);
   });
 
   it('uses the wind on the water when it is higher', () => {

@@ -3,6 +3,7 @@ import {
   type Factor,
   type FactorKind,
   type FactorOfKind,
+  OFFSHORE_CAUTION_MPH,
   rateFeelsLike,
   rateMeasuredWind,
   rateOffshoreWind,
@@ -12,7 +13,7 @@ import {
   rateWaterTemperature,
   rateWaves,
 } from './factors';
-import { HEAT_INDEX_MIN_TEMP_F } from './feelsLike';
+import { computeFeelsLike, HEAT_INDEX_MIN_TEMP_F } from './feelsLike';
 import type { HourForecast, MarineHour } from './forecast';
 import type { Limits } from './limits';
 import type { MeasuredWind } from './observations';
@@ -42,13 +43,15 @@ export const EMPTY_RATING_CONTEXT: RatingContext = {
   currentHourStart: null,
 };
 
-export type CriticalField = 'temperature' | 'wind' | 'gust' | 'storm chance' | 'humidity';
+export type CriticalField = 'temperature' | 'wind' | 'gust' | 'storm chance' | 'humidity' | 'wind direction';
 
 export interface RatedHour {
   forecast: HourForecast;
   rating: Rating;
   isIncomplete: boolean;
   missingFields: CriticalField[];
+  /** An open launch's marine grid omits this hour's wind, so the rating is for land. */
+  lacksWaterForecast: boolean;
   /** Every known factor, with alerts first. */
   factors: Factor[];
   /** The higher of the land and water cells; screens show these and not the forecast's. */
@@ -87,13 +90,17 @@ export function rateHour(
   const wind = rateSpeed('wind', hour.windMph, marineHour?.windMph ?? null, limits);
   const gust = rateSpeed('gust', hour.gustMph, marineHour?.gustMph ?? null, limits);
   const windMph = wind?.speedMph ?? null;
+  // Wind chill follows the wind that is rated.
+  const forecast = wind?.isOnWater
+    ? { ...hour, ...computeFeelsLike(hour.tempF, hour.humidity, windMph) }
+    : hour;
 
   const factors = [
     ...listAlertFactors(context.alerts, hour.time),
     wind,
     gust,
     rateStorm(hour, limits),
-    rateFeelsLike(hour, limits),
+    rateFeelsLike(forecast, limits),
     rateMeasuredWind(hour.time === context.currentHourStart ? context.measuredWind : null, limits),
     rateOffshoreWind(windMph, hour.windDirDeg, context.facingDeg, limits),
     rateWaves(marineHour?.waveFt ?? null, limits),
@@ -102,19 +109,26 @@ export function rateHour(
   ].filter((factor) => factor !== null);
 
   const missingFields = listMissingFields(hour);
+  const mayBeOffshore = context.facingDeg !== null && windMph !== null && windMph >= OFFSHORE_CAUTION_MPH;
+  if (mayBeOffshore && hour.windDirDeg === null) missingFields.push('wind direction');
   const isIncomplete = missingFields.length > 0;
   let rating: Rating = isIncomplete ? 'Caution' : 'Ideal';
   for (const factor of factors) rating = getWorseRating(rating, factor.rating);
 
   return {
-    forecast: hour,
+    forecast,
     rating,
     isIncomplete,
     missingFields,
+    lacksWaterForecast: context.marineHours.size > 0 && (marineHour?.windMph ?? null) === null,
     factors,
     windMph,
     gustMph: gust?.speedMph ?? null,
   };
+}
+
+export function isFullyForecast(hour: RatedHour): boolean {
+  return !hour.isIncomplete && !hour.lacksWaterForecast;
 }
 
 export function findFactor<Kind extends FactorKind>(hour: RatedHour, kind: Kind): FactorOfKind<Kind> | null {

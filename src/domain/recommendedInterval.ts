@@ -1,5 +1,6 @@
 import { findMaximum } from './numbers';
 import { type HourSlot, listRatedHours } from './rateForecast';
+import { isFullyForecast } from './rateHour';
 import { HOUR_MS, type Instant, type Interval } from './time';
 
 const TENTATIVE_LEAD_MS = 72 * HOUR_MS;
@@ -14,7 +15,9 @@ export interface RecommendedInterval extends Interval {
 
 function isCandidate(slot: HourSlot | undefined, now: Instant): boolean {
   if (!slot?.rated) return false;
-  return slot.time >= now && slot.isFullDaylight && !slot.rated.isIncomplete && slot.rated.rating !== 'Avoid';
+  return (
+    slot.time >= now && slot.isFullDaylight && isFullyForecast(slot.rated) && slot.rated.rating !== 'Avoid'
+  );
 }
 
 function isIdealCandidate(slot: HourSlot | undefined, now: Instant): boolean {

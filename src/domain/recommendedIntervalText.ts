@@ -1,4 +1,5 @@
 import type { HourSlot } from './rateForecast';
+import { isFullyForecast } from './rateHour';
 import type { RecommendedInterval } from './recommendedInterval';
 import type { Instant } from './time';
 import { formatCount } from './timeText';
@@ -18,7 +19,7 @@ export function explainMissingInterval(slots: readonly HourSlot[], currentHourSt
   const daylightSlots = slots.filter((slot) => slot.time > currentHourStart && slot.isFullDaylight);
   if (daylightSlots.length === 0) return 'There is no full hour of daylight ahead.';
 
-  const completeSlots = daylightSlots.filter(({ rated }) => rated !== null && !rated.isIncomplete);
+  const completeSlots = daylightSlots.filter(({ rated }) => rated !== null && isFullyForecast(rated));
   if (completeSlots.length === 0) return 'The daylight hours have no complete forecast.';
 
   if (completeSlots.some(({ rated }) => rated?.rating !== 'Avoid')) return 'Only a shorter trip fits.';

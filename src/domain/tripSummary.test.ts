@@ -7,7 +7,11 @@ import { summarizeTrip } from './tripSummary';
 it.each<[string, string | null, WeatherByHour]>([
   ['Ideal the whole time. The forecast stays within your limits.', 'Ideal', {}],
   ['Caution now. Wind.', 'Caution', { 9: CAUTION_WIND }],
-  ['Avoid from 11 AM. Storm chance.', 'Avoid', { 10: CAUTION_WIND, 11: AVOID_STORM }],
+  [
+    'Avoid from 11 AM. Storm chance. Wind: Caution from 10 AM.',
+    'Avoid',
+    { 10: CAUTION_WIND, 11: AVOID_STORM },
+  ],
   ["No forecast from 11 AM. Skeg can't rate all of this paddle.", null, { 11: null }],
   ['Caution from 10 AM. Wind. No forecast from 11 AM.', 'Caution', { 10: CAUTION_WIND, 11: null }],
 ])('summarizes a trip as "%s"', async (expectedText, expectedRating, weather) => {

@@ -24,7 +24,7 @@ export function useAppLifecycle(): void {
       }
     };
 
-    // iOS mounts the UI when it launches the app for a background task, so the first status matters.
+    // The UI can be mounted while the app is in the background, so the first status matters.
     handleStatus(AppState.currentState);
     const subscription = AppState.addEventListener('change', handleStatus);
     return () => {

@@ -5,7 +5,7 @@ import Fish from 'lucide-react-native/icons/fish';
 import Settings from 'lucide-react-native/icons/settings';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
@@ -19,6 +19,9 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Bite: Fish,
   Settings,
 };
+
+// VoiceOver has no tab role, and would say nothing for it.
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 // Four labels share the width, as in the platforms' own tab bars.
 const MAX_LABEL_SCALE = 1.15;
@@ -44,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             label={name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

@@ -1,7 +1,7 @@
 import Timer from 'lucide-react-native/icons/timer';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -11,7 +11,9 @@ import { RATING_ICONS } from '@/components/RatingPill';
 import { WriteFailureNotice } from '@/components/StorageNotices';
 import { Touchable } from '@/components/Touchable';
 import type { NotificationContent, NotificationTarget } from '@/domain/notifications/notification';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useAppData } from '@/hooks/useAppStore';
+import { selectActiveLocation, selectLocationById } from '@/store/selectors/locations';
 import { RADIUS, SIZES, SPACING, usePalette } from '@/theme';
 
 interface WarningBarProps {
@@ -25,9 +27,15 @@ function WarningCard({ warning, onOpen }: WarningBarProps & { warning: Notificat
   const { fill, onFill } =
     level === 'notice' ? { fill: palette.accent, onFill: palette.onAccent } : palette.tones[level];
   const Icon = level === 'notice' ? Timer : RATING_ICONS[level];
-  const label = `${title}. ${body}`;
+  // Named only when the screen below shows a different launch.
+  const launchName = useAppData((state) =>
+    selectActiveLocation(state)?.id === target.locationId
+      ? undefined
+      : selectLocationById(state, target.locationId)?.name,
+  );
+  const label = [launchName, title, body].filter(Boolean).join('. ');
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
+  useAnnouncement(label);
 
   const handleDismiss = (): void => void dismissWarnings(level);
 
@@ -41,6 +49,11 @@ function WarningCard({ warning, onOpen }: WarningBarProps & { warning: Notificat
       <Touchable label={label} onPress={handleOpen} style={styles.content}>
         <Icon size={SIZES.iconLarge} color={onFill} />
         <View style={layout.fill}>
+          {launchName !== undefined && (
+            <AppText variant="label" color={onFill}>
+              {launchName}
+            </AppText>
+          )}
           <AppText variant="heading" color={onFill}>
             {title}
           </AppText>

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/Services';
 
+import { findPlace, takeFix } from './actions/fixActions';
 import {
   handleBackground,
   handleForeground,
@@ -17,7 +18,7 @@ import {
   undoRemoveLaunch,
   updateLaunch,
 } from './actions/locationActions';
-import { findPlace, selectCurrentPosition, takeFix } from './actions/positionActions';
+import { selectCurrentPosition } from './actions/positionActions';
 import { checkConditions, refreshAllLocations } from './actions/refreshActions';
 import { dismissWarnings, extendSession, startSession, stopSession } from './actions/sessionActions';
 import { dismissUnreadableRecords, setLimits, updatePreferences } from './actions/settingsActions';

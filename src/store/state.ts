@@ -55,7 +55,7 @@ export type LocationRequests = Partial<Record<CacheName, RequestStatus>>;
 
 /** The outcome of the last GPS fix. `moved` means that the forecast for `fix` has not loaded yet. */
 export type PositionState =
-  | { status: 'unknown' | 'locating' | 'found' | 'denied' | 'unavailable' }
+  | { status: 'unknown' | 'found' | 'denied' | 'unavailable' }
   | { status: 'moved' | 'outsideUs'; fix: Coordinates };
 
 interface RemovedLocation {
@@ -74,6 +74,7 @@ export interface AppData extends UserRecords {
   caches: Record<string, LocationCache>;
   requests: Record<string, LocationRequests>;
   position: PositionState;
+  isAwaitingFix: boolean;
   /** `null` until the OS has been asked. */
   hasNotificationPermission: boolean | null;
   /** Notifications to show inside the app until dismissed. */
@@ -102,6 +103,7 @@ export function createInitialData(): AppData {
     caches: {},
     requests: {},
     position: { status: 'unknown' },
+    isAwaitingFix: false,
     hasNotificationPermission: null,
     warnings: [],
     removedLocation: null,

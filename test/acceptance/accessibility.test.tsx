@@ -14,7 +14,7 @@ const SCREENS = [
   { name: 'Now', scenario: 'alerts' },
   { name: 'Now with no forecast', scenario: 'no-cache' },
   { name: 'Now during a session', scenario: 'notifications-denied' },
-  { name: 'the warning bar', scenario: 'worsening', buttons: ['Refresh'] },
+  { name: 'the warning bar', scenario: 'worsening', buttons: ['Refresh'], requiredButton: /^Dismiss Avoid/ },
   {
     name: 'the paddling sheet and its confirmation',
     scenario: 'avoid',
@@ -58,11 +58,12 @@ function listDefects({ type, props }) {
 
 it.each(SCREENS)(
   'gives every control on $name a role, label, state and 48 pt height',
-  async ({ scenario, tab, buttons = [] }) => {
+  async ({ scenario, tab, buttons = [], requiredButton }) => {
     await renderApp({ scenario });
     await advanceTime(RETRY_WAIT_MS);
     if (tab) await openTab(tab);
     for (const name of buttons) await press(name);
+    if (requiredButton) screen.getByRole('button', { name: requiredButton });
 
     const controls = listControls();
 

@@ -73,6 +73,9 @@ describe.each(FAULTS)('what the screens are given after $fault', ({ fault, kind,
     const { store } = await refreshWithFault('grid', respond);
 
     expect(selectActive(store, selectForecastStatus)).toEqual({
+      isLoading: false,
+      isOffline: true,
+      isWaterPending: false,
       fetchedAt: TEST_NOW,
       failure: kind,
       isRefreshing: false,

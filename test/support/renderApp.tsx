@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus, RefreshControl } from 'react-native';
 
 import { App } from '@/App';
+import { TAB_ROLE } from '@/navigation/TabBar';
 import { createAppStore } from '@/store/createAppStore';
 
 import { createWorld, type WorldOptions } from './testWorld';
@@ -40,7 +41,7 @@ export async function press(name: string | RegExp, role = 'button') {
 }
 
 export function openTab(name: string) {
-  return press(name, 'tab');
+  return press(name, TAB_ROLE);
 }
 
 export async function typeText(label: string | RegExp, text: string) {

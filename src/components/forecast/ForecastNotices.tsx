@@ -1,17 +1,20 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import type { SavedLocation } from '@/domain/location';
-import type { Instant } from '@/domain/time';
+import type { HourSlot } from '@/domain/rateForecast';
+import { type Instant, isOlderThan, MINUTE_MS } from '@/domain/time';
 import { formatAge, formatDayAndTime } from '@/domain/timeText';
 import { useAlertCheck } from '@/hooks/useAlerts';
 import { useForecastStatus, useRatedForecast } from '@/hooks/useForecast';
 import { useNow } from '@/hooks/useNow';
 
+import { PositionNotice } from './PositionNotice';
 import { Banner } from '../Banner';
 import {
   ALERT_CHECK_TITLES,
@@ -20,6 +23,10 @@ import {
   INCOMPLETE_ALERTS_TITLE,
 } from './alertCheckText';
 
+// A routine recheck of alerts shows no banner, which would move the screen every few minutes.
+const ROUTINE_CHECK_MAX_AGE_MS = 10 * MINUTE_MS;
+
+export const CHECKING_WATER_TEXT = 'Checking the water';
 export const STALE_ADVICE = 'Conditions may have changed. Reconnect before you launch.';
 
 export function describeStaleAge(staleSince: Instant, now: Instant): string {
@@ -28,23 +35,23 @@ export function describeStaleAge(staleSince: Instant, now: Instant): string {
 
 interface ForecastNoticesProps {
   location: SavedLocation;
-  /** The screen marks stale ratings in its own way. */
-  hidesStaleNotice?: boolean;
+  /** The hours on screen, when they can be later than the next twelve. */
+  slots?: readonly HourSlot[];
+  /** Now's rating card says by itself what is stale or still loading. */
+  hasRatingCard?: boolean;
   onOpenAlerts?: () => void;
 }
 
 function ConnectionNotices({ location, onOpenAlerts }: ForecastNoticesProps): ReactElement {
   const now = useNow();
-  const { failure, fetchedAt, isLimited } = useForecastStatus(location);
+  const { failure, fetchedAt, isOffline } = useForecastStatus(location);
   const alertCheck = useAlertCheck(location);
   const hasAlertFailure = alertCheck.status === 'failed';
   const lastCheckText = describeLastAlertCheck(alertCheck, location.timeZone, now);
-  // A limited forecast has its own notice that the weather service failed.
-  const isOffline = fetchedAt !== null && (failure === 'offline' || (failure !== null && !isLimited));
 
   return (
     <>
-      {isOffline && (
+      {isOffline && fetchedAt !== null && (
         <Banner
           tone="Stale"
           icon={WifiOff}
@@ -84,14 +91,30 @@ function StaleNotice({ staleSince }: { staleSince: Instant }): ReactElement {
   );
 }
 
+function PendingNotice({ location }: { location: SavedLocation }): ReactElement | null {
+  const now = useNow();
+  const { status, checkedAt } = useAlertCheck(location);
+  const { isWaterPending } = useForecastStatus(location);
+  const areAlertsUnknown =
+    status === 'checking' && (checkedAt === null || isOlderThan(checkedAt, ROUTINE_CHECK_MAX_AGE_MS, now));
+  if (!areAlertsUnknown && !isWaterPending) return null;
+  const title = areAlertsUnknown ? ALERT_CHECK_TITLES.checking : CHECKING_WATER_TEXT;
+  return <Banner tone="Stale" icon={CloudDownload} title={title} lines={['Ratings may get worse.']} />;
+}
+
 /** Everything that the ratings on a screen do not know. Every screen with ratings shows it. */
 export function ForecastNotices(props: ForecastNoticesProps): ReactElement {
-  const { staleSince } = useRatedForecast(props.location);
+  const { staleSince, currentHourStart } = useRatedForecast(props.location);
   const { isLimited, isWaterUnchecked } = useForecastStatus(props.location);
+  const hasLandOnlyHour = props.slots?.some(
+    ({ time, rated }) => time >= currentHourStart && rated?.lacksWaterForecast,
+  );
   return (
     <>
+      <PositionNotice location={props.location} />
       <ConnectionNotices {...props} />
-      {staleSince !== null && !props.hidesStaleNotice && <StaleNotice staleSince={staleSince} />}
+      {!props.hasRatingCard && <PendingNotice location={props.location} />}
+      {staleSince !== null && !props.hasRatingCard && <StaleNotice staleSince={staleSince} />}
       {isLimited && (
         <Banner
           tone="Caution"
@@ -100,7 +123,7 @@ export function ForecastNotices(props: ForecastNoticesProps): ReactElement {
           lines={["Gusts and storm chance didn't load from the weather service."]}
         />
       )}
-      {isWaterUnchecked && (
+      {(isWaterUnchecked || hasLandOnlyHour) && (
         <Banner
           tone="Caution"
           icon={Waves}

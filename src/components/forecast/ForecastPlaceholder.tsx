@@ -43,9 +43,8 @@ interface ForecastPlaceholderProps {
 /** Stands in for a screen's content while `hasForecast` is false. */
 export function ForecastPlaceholder({ location, skeletonHeights }: ForecastPlaceholderProps): ReactElement {
   const { refreshActiveLocation } = useActions();
-  const { failure, fetchedAt, isRefreshing } = useForecastStatus(location);
-  if (failure === null && (isRefreshing || fetchedAt === null))
-    return <Skeleton label="Loading forecast" blockHeights={skeletonHeights} />;
+  const { failure, isLoading, isRefreshing } = useForecastStatus(location);
+  if (isLoading) return <Skeleton label="Loading forecast" blockHeights={skeletonHeights} />;
   // With no failure, NWS answered with hours that have all passed.
   return (
     <EmptyState

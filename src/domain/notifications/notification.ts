@@ -40,10 +40,20 @@ export function combineNotifications(parts: readonly NotificationContent[]): Not
   };
 }
 
-/** `warning` replaces those of `warnings` that are no more urgent, so each level appears at most once. */
+function isAboutAlert({ target }: NotificationContent): boolean {
+  return target.screen === 'Alerts';
+}
+
+/**
+ * `warning` replaces those of `warnings` that are no more urgent, so each level appears at most once.
+ * An official alert that has not been dismissed is merged into it instead.
+ */
 export function addWarning(
   warnings: readonly NotificationContent[],
   warning: NotificationContent,
 ): NotificationContent[] {
-  return [...warnings.filter(({ level }) => LEVEL_RANKS[level] > LEVEL_RANKS[warning.level]), warning];
+  const moreUrgent = warnings.filter(({ level }) => LEVEL_RANKS[level] > LEVEL_RANKS[warning.level]);
+  const unreadAlerts = warnings.filter((other) => !moreUrgent.includes(other) && isAboutAlert(other));
+  const parts = isAboutAlert(warning) ? [warning, ...unreadAlerts] : [...unreadAlerts, warning];
+  return [...moreUrgent, combineNotifications(parts) ?? warning];
 }

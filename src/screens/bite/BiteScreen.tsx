@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { DayPicker } from '@/components/DayPicker';
 import { ForecastNotices } from '@/components/forecast/ForecastNotices';
 import { Screen } from '@/components/Screen';
-import { TabHeader } from '@/components/ScreenHeader';
+import { LaunchTabHeader } from '@/components/ScreenHeader';
 import { getLocalDate, type LocalDate } from '@/domain/localTime';
 import { formatRelativeDay } from '@/domain/timeText';
 import { useActions } from '@/hooks/useAppStore';
@@ -35,7 +35,7 @@ export function BiteScreen(): ReactElement | null {
   return (
     <Screen
       isTab
-      header={<TabHeader title="Bite" subtitle={location.name} />}
+      header={<LaunchTabHeader title="Bite" subtitle={location.name} />}
       onRefresh={refreshActiveLocation}
     >
       <DayPicker

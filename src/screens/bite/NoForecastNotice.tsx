@@ -14,9 +14,8 @@ const LINES = ["Bite times still work, but they aren't rated for paddling."];
 /** A banner in place of the full-screen placeholder, because the sun and moon need no forecast. */
 export function NoForecastNotice({ location }: { location: SavedLocation }): ReactElement {
   const { refreshActiveLocation } = useActions();
-  const { failure, isRefreshing } = useForecastStatus(location);
-  if (failure === null && isRefreshing)
-    return <Banner tone="Stale" icon={CloudDownload} title="Loading forecast" lines={LINES} />;
+  const { failure, isLoading, isRefreshing } = useForecastStatus(location);
+  if (isLoading) return <Banner tone="Stale" icon={CloudDownload} title="Loading forecast" lines={LINES} />;
   return (
     <Banner
       tone="Stale"

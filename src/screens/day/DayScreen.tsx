@@ -64,7 +64,11 @@ export function DayScreen({ navigation, route }: StackScreenProps<'Day'>): React
         selectedDate={date}
         onSelect={(selectedDate) => navigation.setParams({ date: selectedDate })}
       />
-      <ForecastNotices location={location} onOpenAlerts={() => navigation.navigate('Alerts')} />
+      <ForecastNotices
+        location={location}
+        slots={day.slots}
+        onOpenAlerts={() => navigation.navigate('Alerts')}
+      />
       {day.forecast.hours.length > 0 ? (
         <>
           <DayBestWindow {...dayProps} />

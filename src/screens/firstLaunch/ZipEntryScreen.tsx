@@ -34,10 +34,11 @@ export function ZipEntryScreen({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const status = useAppData((state) => state.position.status);
+  const isAwaitingFix = useAppData((state) => state.isAwaitingFix);
   const isFirstLaunch = route.name === 'FirstLocation';
   // Only the first fix hides the form; a later one must not discard typed text.
-  const [isAwaitingFirstFix, setIsAwaitingFirstFix] = useState(isFirstLaunch && status === 'locating');
-  if (isAwaitingFirstFix && status !== 'locating') setIsAwaitingFirstFix(false);
+  const [isAwaitingFirstFix, setIsAwaitingFirstFix] = useState(isFirstLaunch && isAwaitingFix);
+  if (isAwaitingFirstFix && !isAwaitingFix) setIsAwaitingFirstFix(false);
   const prompt = (isFirstLaunch ? FIRST_LAUNCH_PROMPTS[status] : undefined) ?? DEFAULT_PROMPT;
 
   return (

@@ -45,7 +45,7 @@ export function HourDetailScreen({ navigation, route }: StackScreenProps<'HourDe
 
   return (
     <Screen header={header}>
-      <ForecastNotices location={location} />
+      <ForecastNotices location={location} slots={slots.filter((slot) => slot.time === time)} />
       {hour ? (
         <>
           <HourSummaryCard hour={hour} isStale={isStale} />

@@ -38,6 +38,7 @@ const MISSING_FIELD_KINDS: Record<CriticalField, FactorKind> = {
   wind: 'wind',
   gust: 'gust',
   'storm chance': 'storm',
+  'wind direction': 'offshoreWind',
 };
 
 function getTitle(factor: Factor): string {

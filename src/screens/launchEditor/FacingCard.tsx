@@ -11,6 +11,7 @@ import { OFFSHORE_CAUTION_MPH } from '@/domain/factors';
 import { formatCompassPoint, RADIANS_PER_DEGREE } from '@/domain/geo';
 import type { Limits } from '@/domain/limits';
 import { formatPreciseQuantity, type UnitSystem } from '@/domain/units';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useLimits, useUnits } from '@/hooks/usePreferences';
 import { RADIUS, SIZES, usePalette } from '@/theme';
 
@@ -81,6 +82,11 @@ function DirectionDial({ facingDeg, onSelect }: FacingCardProps): ReactElement {
 export function FacingCard({ facingDeg, onSelect }: FacingCardProps): ReactElement {
   const limits = useLimits();
   const units = useUnits();
+  const effectText =
+    facingDeg === null
+      ? 'With no direction, offshore wind is not rated.'
+      : describeOffshoreWind(facingDeg, limits, units);
+  useChangeAnnouncement(effectText);
   return (
     <Card style={layout.stack}>
       <View>
@@ -93,14 +99,11 @@ export function FacingCard({ facingDeg, onSelect }: FacingCardProps): ReactEleme
       </View>
       <DirectionDial facingDeg={facingDeg} onSelect={onSelect} />
       <AppText
-        aria-live="polite"
         variant={facingDeg === null ? 'detail' : 'detailStrong'}
         isSecondary={facingDeg === null}
         style={layout.centerText}
       >
-        {facingDeg === null
-          ? 'With no direction, offshore wind is not rated.'
-          : describeOffshoreWind(facingDeg, limits, units)}
+        {effectText}
       </AppText>
       {facingDeg !== null && (
         <Button label="Clear direction" variant="outline" isSmall onPress={() => onSelect(null)} />

@@ -12,14 +12,14 @@ import { Touchable } from '@/components/Touchable';
 import type { SavedLocation, WaterType } from '@/domain/location';
 import { formatPreciseQuantity, type UnitSystem } from '@/domain/units';
 import { useAppData } from '@/hooks/useAppStore';
-import { useRatedForecast } from '@/hooks/useForecast';
+import { useForecastStatus, useRatedForecast } from '@/hooks/useForecast';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useWaterType } from '@/hooks/useLocations';
 import { useUnits } from '@/hooks/usePreferences';
 import { RADIUS, SIZES, SPACING, usePalette } from '@/theme';
 
 import { describeRatingChanges, LaunchHours } from './LaunchHours';
-import { NOTICE_KINDS, selectIsLoading, selectLaunchNotices } from './launchNotices';
+import { NOTICE_KINDS, selectLaunchNotices } from './launchNotices';
 import { NoticeLine } from './NoticeLine';
 
 const LOADING_TEXT = 'Loading forecast';
@@ -54,7 +54,7 @@ export function LaunchCard({
   const palette = usePalette();
   const isCompact = useIsCompact();
   const { upcomingSlots, hasForecast, staleSince } = useRatedForecast(location);
-  const isLoading = useAppData((state) => selectIsLoading(state, location));
+  const isLoading = useForecastStatus(location).isLoading;
   const noticeTexts = useAppData(useShallow((state) => selectLaunchNotices(state, location)));
   const notices = NOTICE_KINDS.flatMap((kind) =>
     noticeTexts[kind] ? [{ kind, text: noticeTexts[kind] }] : [],

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { layout } from '@/components/layout';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useAppData } from '@/hooks/useAppStore';
 import { SPACING, usePalette } from '@/theme';
 
@@ -14,12 +15,13 @@ export function UndoBar(): ReactElement | null {
   const { undoRemoveLaunch, discardRemovedLaunch } = useActions();
   const { accent } = usePalette();
   const removedName = useAppData((state) => state.removedLocation?.location.name);
+  useChangeAnnouncement(removedName === undefined ? '' : `Removed ${removedName}`);
 
   useEffect(() => () => void discardRemovedLaunch(), [discardRemovedLaunch]);
 
   if (removedName === undefined) return null;
   return (
-    <Card role="alert" aria-live="polite" style={[layout.spreadRow, styles.bar, { borderColor: accent }]}>
+    <Card role="alert" style={[layout.spreadRow, styles.bar, { borderColor: accent }]}>
       <AppText variant="bodyStrong" numberOfLines={2} style={styles.text}>
         Removed {removedName}
       </AppText>

@@ -1,12 +1,11 @@
 import { ALERT_CHECK_TITLES, INCOMPLETE_ALERTS_TITLE } from '@/components/forecast/alertCheckText';
-import { describeStaleAge } from '@/components/forecast/ForecastNotices';
+import { CHECKING_WATER_TEXT, describeStaleAge } from '@/components/forecast/ForecastNotices';
 import { describeAlertTiming } from '@/domain/alertText';
 import { isColdWaterLikely } from '@/domain/coldWater';
 import type { SavedLocation } from '@/domain/location';
 import { formatDayAndTime } from '@/domain/timeText';
 import { selectAlertCheck, selectAlerts } from '@/store/selectors/alerts';
 import { selectForecastStatus, selectRatedForecast } from '@/store/selectors/forecast';
-import { selectCache, selectMarineGridUrl } from '@/store/selectors/locations';
 import type { AppData, FailureKind } from '@/store/state';
 
 /** In the order that a card lists them. */
@@ -39,34 +38,20 @@ const FAILURE_TEXTS: Record<FailureKind, string> = {
   outsideCoverage: 'The weather service does not cover this spot',
 };
 
-/** No forecast has arrived yet, and none has failed. */
-export function selectIsLoading(state: AppData, location: SavedLocation): boolean {
-  const { failure, isRefreshing, fetchedAt } = selectForecastStatus(state, location);
-  return (
-    !selectRatedForecast(state, location).hasForecast &&
-    failure === null &&
-    (isRefreshing || fetchedAt === null)
-  );
-}
-
 function selectForecastNotices(state: AppData, location: SavedLocation): LaunchNotices {
   const { days, hasForecast, staleSince } = selectRatedForecast(state, location);
-  const { failure, fetchedAt, isLimited, isWaterUnchecked } = selectForecastStatus(state, location);
-  if (selectIsLoading(state, location)) return {};
+  const { failure, fetchedAt, isLoading, isOffline, isLimited, isWaterUnchecked, isWaterPending } =
+    selectForecastStatus(state, location);
+  if (isLoading) return {};
   if (!hasForecast || fetchedAt === null) return { loadFailure: FAILURE_TEXTS[failure ?? 'unavailable'] };
 
-  const lacksMarineForecast =
-    selectMarineGridUrl(state, location) !== null && !selectCache(state, location).marineForecast;
   const mayBeCold = !location.waterTemperature && isColdWaterLikely(days.map((day) => day.forecast));
   return {
     stale: staleSince !== null && describeStaleAge(staleSince, state.now),
-    offline:
-      failure !== null &&
-      !isLimited &&
-      `Offline – data from ${formatDayAndTime(fetchedAt, location.timeZone, state.now)}`,
+    offline: isOffline && `Offline – data from ${formatDayAndTime(fetchedAt, location.timeZone, state.now)}`,
     limited: isLimited && 'Limited forecast',
     waterUnchecked: isWaterUnchecked && 'The water was not checked',
-    waterPending: !isWaterUnchecked && lacksMarineForecast && 'Checking the water',
+    waterPending: isWaterPending && CHECKING_WATER_TEXT,
     coldWater: mayBeCold && 'The water may be cold, and is not rated',
   };
 }

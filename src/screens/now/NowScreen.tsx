@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/Button';
 import { ForecastNotices } from '@/components/forecast/ForecastNotices';
 import { ForecastPlaceholder } from '@/components/forecast/ForecastPlaceholder';
+import { PositionNotice } from '@/components/forecast/PositionNotice';
 import { Screen } from '@/components/Screen';
 import { UnreadableRecordsNotice } from '@/components/StorageNotices';
 import { useActions } from '@/hooks/useAppStore';
@@ -23,7 +24,6 @@ import { NightNotice } from './NightNotice';
 import { NowHeader } from './NowHeader';
 import { PaddlingSheet } from './paddling/PaddlingSheet';
 import { SessionBanner } from './paddling/SessionBanner';
-import { PositionNotice } from './PositionNotice';
 import { RatingCard } from './RatingCard';
 
 const SKELETON_HEIGHTS = [204, 88, 150, 62];
@@ -51,11 +51,11 @@ export function NowScreen(): ReactElement {
     >
       <SessionBanner />
       <UnreadableRecordsNotice />
-      <PositionNotice location={location} />
+      {!forecast.hasForecast && <PositionNotice location={location} />}
       <AlertBanner location={location} onPress={openAlerts} />
       {forecast.hasForecast ? (
         <>
-          <ForecastNotices location={location} hidesStaleNotice onOpenAlerts={openAlerts} />
+          <ForecastNotices location={location} hasRatingCard onOpenAlerts={openAlerts} />
           <RatingCard location={location} forecast={forecast} onPress={openCurrentHour} />
           {currentHour && <FactorTiles hour={currentHour} isStale={isStale} />}
           {currentHour && <ExtraFactors hour={currentHour} isStale={isStale} onPress={openCurrentHour} />}

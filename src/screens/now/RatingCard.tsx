@@ -5,7 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { ToneCard } from '@/components/Card';
 import { ALERT_CHECK_TITLES } from '@/components/forecast/alertCheckText';
-import { describeStaleAge, STALE_ADVICE } from '@/components/forecast/ForecastNotices';
+import { CHECKING_WATER_TEXT, describeStaleAge, STALE_ADVICE } from '@/components/forecast/ForecastNotices';
 import { layout } from '@/components/layout';
 import { NO_FORECAST_TEXT, RatingIcon } from '@/components/RatingPill';
 import { Touchable } from '@/components/Touchable';
@@ -14,6 +14,7 @@ import { buildNowSentence, describeLimitingCauses, type SentenceOptions } from '
 import { formatDegrees } from '@/domain/units';
 import { useAlertCheck } from '@/hooks/useAlerts';
 import { useAppData } from '@/hooks/useAppStore';
+import { useForecastStatus } from '@/hooks/useForecast';
 import { useLimits, useUnits } from '@/hooks/usePreferences';
 import { useSessionLocationId } from '@/hooks/useSession';
 import type { RatedForecast } from '@/store/selectors/forecast';
@@ -45,6 +46,9 @@ export function RatingCard({ location, forecast, onPress }: RatingCardProps): Re
   const limits = useLimits();
   const isPaddlingHere = useSessionLocationId() === location.id;
   const isCheckingAlerts = useAlertCheck(location).status === 'checking';
+  const { isWaterPending } = useForecastStatus(location);
+  const pendingText =
+    (isCheckingAlerts && ALERT_CHECK_TITLES.checking) || (isWaterPending && CHECKING_WATER_TEXT);
   const { staleSince } = forecast;
   const caption = useAppData((state) =>
     staleSince === null ? 'Right now' : describeStaleAge(staleSince, state.now),
@@ -57,12 +61,7 @@ export function RatingCard({ location, forecast, onPress }: RatingCardProps): Re
   const sentence = buildSentence(forecast, isPaddlingHere, { limits, units, timeZone: location.timeZone });
   const { tempF = null, conditions } = hour?.forecast ?? {};
   const weather = [tempF !== null && formatDegrees(tempF, units), conditions].filter(Boolean).join(' ');
-  const summary = [
-    `${caption}: ${rating ?? NO_FORECAST_TEXT}.`,
-    sentence,
-    weather,
-    isCheckingAlerts && ALERT_CHECK_TITLES.checking,
-  ];
+  const summary = [`${caption}: ${rating ?? NO_FORECAST_TEXT}.`, sentence, weather, pendingText];
 
   return (
     <Touchable label={summary.filter(Boolean).join(' ')} onPress={onPress}>
@@ -87,13 +86,13 @@ export function RatingCard({ location, forecast, onPress }: RatingCardProps): Re
           <AppText variant="bodyStrong" color={color}>
             {sentence}
           </AppText>
-          {isCheckingAlerts && (
+          {pendingText && (
             <AppText
               variant="caption"
               color={color}
               style={[styles.status, { backgroundColor: gradientEnd }]}
             >
-              {ALERT_CHECK_TITLES.checking}…
+              {pendingText}…
             </AppText>
           )}
         </ToneCard>

@@ -36,6 +36,8 @@ function describeGaps(summary: DaySummary): string {
   return [
     isPartlyForecast(summary) && `${formatCount(summary.missingHourCount, 'hour')} not forecast`,
     summary.incompleteHourCount > 0 && `${formatCount(summary.incompleteHourCount, 'hour')} incomplete`,
+    summary.landOnlyHourCount > 0 &&
+      `${formatCount(summary.landOnlyHourCount, 'hour')} with no water forecast`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -151,3 +151,13 @@ it('asks to connect when offline with no cache', async () => {
 
   expect(screen.getByText('Connect to load forecast')).toBeOnTheScreen();
 });
+
+it('switches launch from Outlook and stays there', async () => {
+  await renderApp({ scenario: 'launches' });
+  await openTab('Outlook');
+  await press('Switch launch');
+
+  await press(/^Jug Bay/);
+
+  expect(screen.getByText('Jug Bay · 7 days')).toBeOnTheScreen();
+});

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ForecastNotices } from '@/components/forecast/ForecastNotices';
 import { ForecastPlaceholder } from '@/components/forecast/ForecastPlaceholder';
 import { Screen } from '@/components/Screen';
-import { TabHeader } from '@/components/ScreenHeader';
+import { LaunchTabHeader } from '@/components/ScreenHeader';
 import { OUTLOOK_DAY_COUNT } from '@/domain/forecast';
 import type { LocalDate } from '@/domain/localTime';
 import { useActions } from '@/hooks/useAppStore';
@@ -26,7 +26,9 @@ export function OutlookScreen(): ReactElement {
   return (
     <Screen
       isTab
-      header={<TabHeader title="Outlook" subtitle={`${location.name} · ${OUTLOOK_DAY_COUNT}\u00A0days`} />}
+      header={
+        <LaunchTabHeader title="Outlook" subtitle={`${location.name} · ${OUTLOOK_DAY_COUNT}\u00A0days`} />
+      }
       onRefresh={refreshActiveLocation}
     >
       {forecast.hasForecast ? (

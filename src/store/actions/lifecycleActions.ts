@@ -74,6 +74,9 @@ async function syncNotificationPermission(context: StoreContext): Promise<void> 
 export async function handleForeground(context: StoreContext): Promise<void> {
   const now = Date.now();
   context.setState({ now, lastTickAt: now, isForeground: true });
+  // Only a location that follows the phone takes a new fix, so any other would keep this status for good.
+  if (selectActiveLocation(context.getState())?.source === 'manual')
+    context.setState({ position: { status: 'unknown' } });
   const session = selectActiveSession(context.getState());
   // A session that ran out while the app was closed ends without waiting for the network.
   if (session && hasSessionExpired(session, now)) await applyNotificationPlan(context);

@@ -1,9 +1,10 @@
 import { offsetCoordinates } from '@/domain/geo';
 import { PLACES } from '@test/fakes/FakeZipResolver';
+import { buildAlertFeature } from '@test/fakes/nws/alertBodies';
 import { seedGpsLocation } from '@test/fakes/scenarios/locationScenarios';
 import { createTestStore, getActiveLocation, settle } from '@test/support/testWorld';
 
-import { selectIsOutsideUs } from '../selectors/alerts';
+import { selectAlerts, selectIsOutsideUs } from '../selectors/alerts';
 
 const PARIS = { lat: 48.85, lon: 2.35 };
 
@@ -139,20 +140,56 @@ describe('on return to the foreground', () => {
     expect(getActiveLocation(store).zip).toBe('21401');
   });
 
-  it.each([
-    ['Lothian', PLACES.lothian, 45],
-    ['Seattle', PLACES.seattle, undefined],
-  ])('carries the water temperature only nearby: %s', async (_, place, expectedF) => {
-    const { store } = await createGpsStore(place);
-    await store.actions.updateLaunch(getActiveLocation(store).id, {
-      waterTemperature: { tempF: 45, enteredAt: Date.now() },
-    });
+  it('keeps known alerts after a short move while the new ones fail to load', async () => {
+    const { services, store } = await createGpsStore(PLACES.annapolis);
+    services.nws.landAlerts = [buildAlertFeature({ event: 'Tornado Warning', severity: 'Extreme' })];
+    await settle(store.actions.refreshActiveLocation());
+    services.location.position = offsetCoordinates(PLACES.annapolis, 0, 1.3);
+    services.nws.failWith('timeout', ['landAlerts']);
 
     await settle(store.actions.handleForeground());
 
-    expect([getActiveLocation(store).zip, getActiveLocation(store).waterTemperature?.tempF]).toEqual([
-      place.zip,
-      expectedF,
+    expect(getActiveLocation(store).lat).toBeGreaterThan(PLACES.annapolis.lat);
+    expect(selectAlerts(store.getState(), getActiveLocation(store))).toMatchObject([
+      { event: 'Tornado Warning' },
     ]);
   });
+
+  it.each([
+    [45, 150, 45],
+    [45, 170, undefined],
+    [74, 7, 74],
+    [74, 9, undefined],
+  ])('moves water of %d °F by %d km to %s', async (tempF, distanceKm, expectedF) => {
+    const { store } = await createGpsStore(offsetCoordinates(PLACES.annapolis, 315, distanceKm));
+    const previousId = getActiveLocation(store).id;
+    await store.actions.updateLaunch(previousId, { waterTemperature: { tempF, enteredAt: Date.now() } });
+
+    await settle(store.actions.handleForeground());
+
+    expect(getActiveLocation(store).id).not.toBe(previousId);
+    expect(getActiveLocation(store).waterTemperature?.tempF).toBe(expectedF);
+  });
+
+  it('stops saying "outside the US" for a typed ZIP', async () => {
+    const { services, store } = await createTestStore({ scenario: 'outside-us', seed: undefined });
+    await settle(store.actions.selectCurrentPosition());
+    expect(store.getState().position.status).toBe('outsideUs');
+    services.location.position = PLACES.annapolis;
+
+    await settle(store.actions.handleForeground());
+
+    expect(selectIsOutsideUs(store.getState(), getActiveLocation(store))).toBe(false);
+  });
+});
+
+it('keeps a ZIP that was chosen while a requested fix was pending', async () => {
+  const { services, store } = await createTestStore();
+  services.location.getPosition = () => new Promise((resolve) => setTimeout(resolve, 9000, PLACES.lothian));
+  const request = store.actions.selectCurrentPosition();
+  await store.actions.selectPlace(PLACES.seattle);
+
+  await settle(request);
+
+  expect(getActiveLocation(store).zip).toBe('98101');
 });

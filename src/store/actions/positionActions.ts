@@ -1,9 +1,10 @@
-import { type Coordinates, getDistanceMi, KM_PER_MILE, roundCoordinates } from '@/domain/geo';
+import { getCarriedSettings, isSameWater } from '@/domain/followedLocation';
+import { type Coordinates, getDistanceMi, KM_PER_MILE } from '@/domain/geo';
 import { createSavedLocation, MAX_LOCATION_COUNT, type Place, type SavedLocation } from '@/domain/location';
-import { SECOND_MS } from '@/domain/time';
 
-import { withTimeout } from '../asyncTools';
+import { findPlace, takeFix } from './fixActions';
 import { refreshForecast } from '../refresh/refreshForecast';
+import { updateCache } from '../refresh/trackRequest';
 import {
   selectActiveLocation,
   selectActiveSession,
@@ -15,44 +16,10 @@ import type { AppData } from '../state';
 import type { StoreContext } from '../StoreContext';
 import { refreshLocation } from './refreshActions';
 
-const GPS_TIMEOUT_MS = 10 * SECOND_MS;
 const MOVE_THRESHOLD_MI = 1 / KM_PER_MILE;
 const NEARBY_MAX_DISTANCE_MI = 25;
 
 export type PositionFailure = 'denied' | 'unavailable' | 'outsideUs' | 'offline' | 'limitReached';
-
-/** The phone's position, rounded, within the GPS timeout. */
-export async function takeFix(
-  { services }: StoreContext,
-  mayPrompt: boolean,
-): Promise<Coordinates | 'denied' | 'unavailable'> {
-  try {
-    const isPermitted = await (mayPrompt
-      ? services.location.requestPermission()
-      : services.location.hasPermission());
-    if (!isPermitted) return 'denied';
-    const position = await withTimeout(services.location.getPosition(), GPS_TIMEOUT_MS);
-    return position ? roundCoordinates(position) : 'unavailable';
-  } catch {
-    return 'unavailable';
-  }
-}
-
-/** Names `coordinates` after the nearest ZIP, or by asking NWS where there is none. */
-export async function findPlace(
-  { services }: StoreContext,
-  coordinates: Coordinates,
-): Promise<Place | 'outsideUs' | 'offline'> {
-  const nearest = services.zipResolver.findNearestZip(coordinates);
-  if (nearest) return { ...nearest.place, ...coordinates };
-  try {
-    const point = await services.nwsClient.fetchPoint(coordinates);
-    if (!point?.gridUrl || !point.timeZone || !point.nearestTown) return 'outsideUs';
-    return { ...coordinates, ...point.nearestTown, zip: null, timeZone: point.timeZone };
-  } catch {
-    return 'offline';
-  }
-}
 
 function hasCachedForecast(state: AppData, location: SavedLocation | null): boolean {
   return location !== null && selectCache(state, location).forecast !== undefined;
@@ -70,11 +37,7 @@ function setGpsLocation(
 ): void {
   const { saved, activeId } = getState().locations;
   const previous = selectGpsLocation(getState());
-  // The paddler's water temperature holds on the drive to the ramp; dropping it would improve the rating.
-  const carriedSettings =
-    previous && replacement && getDistanceMi(previous, replacement) <= NEARBY_MAX_DISTANCE_MI
-      ? { waterTemperature: previous.waterTemperature, isDressedForImmersion: previous.isDressedForImmersion }
-      : {};
+  const carriedSettings = previous && replacement ? getCarriedSettings(previous, replacement) : {};
   const others = saved.filter((location) => location !== previous);
   setState({
     locations: {
@@ -95,6 +58,12 @@ async function loadCandidate(
   const hasNothingToShow = state.locations.saved.every(
     (location) => location.source === 'gps' && !hasCachedForecast(state, location),
   );
+  const previous = selectGpsLocation(state);
+  // Known alerts stand until the candidate's own have loaded.
+  if (previous && isSameWater(previous, candidate)) {
+    const { landAlerts, marineAlerts } = selectCache(state, previous);
+    updateCache(context, candidate, { landAlerts, marineAlerts });
+  }
   if (hasNothingToShow && !selectActiveSession(state)) setGpsLocation(context, candidate, true);
   await refreshForecast(context, candidate);
   return selectRequests(context.getState(), candidate).forecast?.failure === 'outsideCoverage'
@@ -119,7 +88,7 @@ async function loadLocationAt(
 async function moveToFix(
   context: StoreContext,
   fix: Coordinates,
-  isUserRequest: boolean,
+  shouldActivate: () => boolean,
 ): Promise<PositionFailure | null> {
   const { getState, setState } = context;
   setState({ position: { status: 'moved', fix } });
@@ -136,8 +105,8 @@ async function moveToFix(
   if (candidate.id !== current?.id) {
     if (!hasCachedForecast(getState(), candidate)) return 'offline';
     // A session may have started, or the location been removed, while the forecast loaded.
-    if (isSessionLocation(getState(), current) || (!current && !isUserRequest)) return null;
-    setGpsLocation(context, candidate, isUserRequest);
+    if (isSessionLocation(getState(), current) || (!current && !shouldActivate())) return null;
+    setGpsLocation(context, candidate, shouldActivate());
   }
   setState({ position: { status: 'found' } });
   void refreshLocation(context, selectGpsLocation(getState()) ?? candidate, 'due');
@@ -148,24 +117,28 @@ async function updateGpsLocation(
   context: StoreContext,
   isUserRequest: boolean,
 ): Promise<PositionFailure | null> {
-  if (isUserRequest) context.setState({ position: { status: 'locating' } });
+  const { activeId } = context.getState().locations;
+  // A launch that the paddler chose while this ran stays active.
+  const shouldActivate = (): boolean => isUserRequest && context.getState().locations.activeId === activeId;
+
+  context.setState({ isAwaitingFix: true });
   const fix = await takeFix(context, isUserRequest);
+  context.setState({ isAwaitingFix: false, position: { status: typeof fix === 'string' ? fix : 'found' } });
+  if (typeof fix === 'string') return fix;
+
   const state = context.getState();
-  if (typeof fix === 'string') {
-    context.setState({ position: { status: fix } });
-    return fix;
-  }
   const current = selectGpsLocation(state);
-  context.setState({ position: { status: 'found' } });
   if (!current && state.locations.saved.length >= MAX_LOCATION_COUNT) return 'limitReached';
   const isUnmoved =
     current &&
     hasCachedForecast(state, current) &&
     getDistanceMi(current.outsideUsFix ?? current, fix) <= MOVE_THRESHOLD_MI;
   if (!current || !(isUnmoved || isSessionLocation(state, current)))
-    return moveToFix(context, fix, isUserRequest);
+    return moveToFix(context, fix, shouldActivate);
 
-  if (isUserRequest) {
+  // A session keeps its location, so Now shows how far away that is.
+  if (!isUnmoved) context.setState({ position: { status: 'moved', fix } });
+  if (shouldActivate()) {
     context.setState({ locations: { ...state.locations, activeId: current.id } });
     void refreshLocation(context, current, 'due');
   }

@@ -1,8 +1,11 @@
 import type { SavedLocation } from '@/domain/location';
 import { hasSessionExpired } from '@/domain/paddleSession';
+import { SECOND_MS } from '@/domain/time';
 
+import { withTimeout } from '../asyncTools';
+import { refreshObservations } from '../refresh/refreshObservations';
 import { type RefreshScope, refreshSources } from '../refresh/refreshSources';
-import { selectAlertCheck } from '../selectors/alerts';
+import { selectAlertCheck, selectAlerts } from '../selectors/alerts';
 import {
   selectActiveSession,
   selectIsWatching,
@@ -13,9 +16,31 @@ import type { AppData } from '../state';
 import type { StoreContext } from '../StoreContext';
 import { applyNotificationPlan } from './applyNotificationPlan';
 
+// Sources that load within this time share one notification.
+const ALERT_HOLD_MS = 3 * SECOND_MS;
+
 function hasCheckSucceeded(state: AppData, location: SavedLocation): boolean {
   const { status } = selectAlertCheck(state, location);
   return !selectRequests(state, location).forecast?.failure && status !== 'failed' && status !== 'outsideUs';
+}
+
+function isWatched(state: AppData, location: SavedLocation): boolean {
+  return selectIsWatching(state) && selectWatchedLocation(state)?.id === location.id;
+}
+
+/** Waits for `sourcesLoad`, but does not hold a new alert behind a slow request. */
+async function awaitSources(
+  context: StoreContext,
+  location: SavedLocation,
+  sourcesLoad: Promise<void>,
+): Promise<void> {
+  let plannedAlerts = selectAlerts(context.getState(), location);
+  while ((await withTimeout(sourcesLoad, ALERT_HOLD_MS)) === null) {
+    const alerts = selectAlerts(context.getState(), location);
+    if (alerts !== plannedAlerts && isWatched(context.getState(), location))
+      await applyNotificationPlan(context);
+    plannedAlerts = alerts;
+  }
 }
 
 /** Every refresh of the watched location ends in a notification plan. */
@@ -24,9 +49,9 @@ export async function refreshLocation(
   location: SavedLocation,
   scope: RefreshScope,
 ): Promise<void> {
-  await refreshSources(context, location, scope);
+  await awaitSources(context, location, refreshSources(context, location, scope));
   const state = context.getState();
-  if (!selectIsWatching(state) || selectWatchedLocation(state)?.id !== location.id) return;
+  if (!isWatched(state, location)) return;
 
   const isSuccessfulCheck = scope === 'all' && hasCheckSucceeded(state, location);
   await applyNotificationPlan(context, {
@@ -41,9 +66,14 @@ export async function checkConditions(context: StoreContext): Promise<void> {
   const session = selectActiveSession(state);
   // An expired session only needs to be ended, which takes no request.
   const isSessionRunning = session !== null && !hasSessionExpired(session, Date.now());
-  if (location && (isSessionRunning || !state.preferences.alertsOnlyWhilePaddling))
-    await refreshLocation(context, location, 'all');
-  else await applyNotificationPlan(context);
+  if (!location || (!isSessionRunning && state.preferences.alertsOnlyWhilePaddling))
+    return applyNotificationPlan(context);
+
+  await refreshLocation(context, location, 'all');
+  // A background run has no next check soon, so it waits for a slow station and plans again.
+  if (!selectRequests(context.getState(), location).observations?.isPending) return;
+  await refreshObservations(context, location);
+  await applyNotificationPlan(context);
 }
 
 export async function refreshAllLocations(context: StoreContext, scope: RefreshScope): Promise<void> {

@@ -1,4 +1,5 @@
 import type { SavedLocation } from '@/domain/location';
+import { isWindRecent } from '@/domain/observations';
 import { type Instant, isOlderThan, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { withTimeout } from '../asyncTools';
@@ -83,7 +84,10 @@ async function loadObservations(refresh: Refresh, forecastLoad: Promise<void>): 
   const { context, location } = refresh;
   if (!hasCell(refresh)) await forecastLoad;
   const { observations } = selectCache(context.getState(), location);
-  if (isDue(refresh, 'observations', observations?.fetchedAt)) await refreshObservations(context, location);
+  // A reading is replaced before it expires, or the rating would improve with no new data.
+  const isWindExpiring = observations?.wind && !isWindRecent(observations.wind, Date.now() + MINUTE_MS);
+  if ((isWindExpiring && refresh.scope === 'due') || isDue(refresh, 'observations', observations?.fetchedAt))
+    await refreshObservations(context, location);
 }
 
 function hasCell({ context, location }: Refresh): boolean {

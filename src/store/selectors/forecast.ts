@@ -35,10 +35,16 @@ export interface ForecastStatus {
   fetchedAt: Instant | null;
   isRefreshing: boolean;
   failure: FailureKind | null;
+  /** With no forecast to show: none has arrived yet, and none has failed. */
+  isLoading: boolean;
+  /** The last request failed, so the cache is on screen. */
+  isOffline: boolean;
   /** The hours come from the hourly text alone. */
   isLimited: boolean;
-  /** The marine cell could not be found or loaded, or its cached hours are stale. */
+  /** The marine cell could not be found or loaded, is stale, or omits an upcoming hour. */
   isWaterUnchecked: boolean;
+  /** An open launch's marine cell has not loaded yet. */
+  isWaterPending: boolean;
 }
 
 function selectMarineForecast(state: AppData, location: SavedLocation): MarineForecastCache | null {
@@ -104,6 +110,8 @@ function selectIsWaterUnchecked(state: AppData, location: SavedLocation): boolea
   if (!selectMarineGridUrl(state, location)) return false;
   const hasFailed = Boolean(requests.marineForecast?.failure);
   if (!marineForecast) return hasFailed;
+  if (selectRatedForecast(state, location).upcomingSlots.some(({ rated }) => rated?.lacksWaterForecast))
+    return true;
   // When the land forecast has the same problem, its own notice covers both.
   const isStale = findStaleSince(marineForecast, state.now) !== null;
   return (
@@ -112,14 +120,21 @@ function selectIsWaterUnchecked(state: AppData, location: SavedLocation): boolea
 }
 
 export function selectForecastStatus(state: AppData, location: SavedLocation): ForecastStatus {
-  const { forecast } = selectCache(state, location);
-  const request = selectRequests(state, location).forecast;
+  const { forecast, marineForecast } = selectCache(state, location);
+  const { isPending = false, failure = null } = selectRequests(state, location).forecast ?? {};
+  const { hasForecast } = selectRatedForecast(state, location);
+  const isLimited = forecast?.source === 'hourly';
+  const isWaterUnchecked = selectIsWaterUnchecked(state, location);
   return {
     fetchedAt: forecast?.fetchedAt ?? null,
-    isRefreshing: request?.isPending ?? false,
-    failure: request?.failure ?? null,
-    isLimited: forecast?.source === 'hourly',
-    isWaterUnchecked: selectIsWaterUnchecked(state, location),
+    isRefreshing: isPending,
+    failure,
+    isLoading: !hasForecast && failure === null && (isPending || !forecast),
+    // A limited forecast has its own notice that the weather service failed.
+    isOffline: hasForecast && (failure === 'offline' || (failure !== null && !isLimited)),
+    isLimited,
+    isWaterUnchecked,
+    isWaterPending: !isWaterUnchecked && !marineForecast && selectMarineGridUrl(state, location) !== null,
   };
 }
 

@@ -111,12 +111,12 @@ export const ALERT_SCENARIOS: Scenario[] = [
     seed: seedSession,
     afterSeed({ nws }) {
       // The app checks once as it opens, so the change waits for the request after that.
-      const countGridRequests = () => nws.requests.filter(({ endpoint }) => endpoint === 'grid').length;
-      const calmRequestCount = countGridRequests() + 1;
-      nws.getWeather = ({ hourOffset }) =>
-        hourOffset >= 1 && hourOffset < 5 && countGridRequests() > calmRequestCount
-          ? { windMph: 19, gustMph: 27 }
-          : {};
+      nws.intercept = ({ endpoint }, response) => {
+        if (endpoint === 'grid')
+          nws.getWeather = ({ hourOffset }) =>
+            hourOffset >= 1 && hourOffset < 5 ? { windMph: 19, gustMph: 27 } : {};
+        return response;
+      };
     },
   },
   {

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Play from 'lucide-react-native/icons/play';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunset from 'lucide-react-native/icons/sunset';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { AlertsPreferenceRow } from '@/components/AlertsPreferenceRow';
 import { Banner } from '@/components/Banner';
@@ -23,15 +22,27 @@ import {
 import { listSlotsWithin } from '@/domain/rateForecast';
 import { formatClockTime, formatDayAndTime } from '@/domain/timeText';
 import { summarizeTrip, type TripSummary } from '@/domain/tripSummary';
-import { useActions } from '@/hooks/useAppStore';
+import { useActions, useAppData } from '@/hooks/useAppStore';
 import { useRatedForecast } from '@/hooks/useForecast';
 import { useNow } from '@/hooks/useNow';
 import { usePreferences } from '@/hooks/usePreferences';
 
 import { TripForecast } from './TripForecast';
 
+interface StartWarning {
+  title: string;
+  message: string;
+}
+
+function buildMovedWarning({ name }: SavedLocation): StartWarning {
+  return {
+    title: "You've moved",
+    message: `The forecast for where you are now hasn't loaded, so Skeg would watch ${name}.`,
+  };
+}
+
 /** Why Start needs a second confirmation; `null` when it does not. */
-function getStartWarning(trip: TripSummary, isStale: boolean): { title: string; message: string } | null {
+function getStartWarning(trip: TripSummary, isStale: boolean): StartWarning | null {
   const staleText = 'The forecast is stale, so conditions may have changed.';
   if (trip.rating === 'Avoid')
     return {
@@ -47,16 +58,16 @@ interface PaddlingSheetProps {
 }
 
 export function PaddlingSheet({ location, onClose }: PaddlingSheetProps): ReactElement {
-  const navigation = useNavigation();
   const { startSession, updatePreferences } = useActions();
   const { keepScreenOn } = usePreferences();
   const forecast = useRatedForecast(location);
   const now = useNow();
+  const followsPhone = location.source === 'gps';
+  // A session keeps its location, so it waits for the fix that may move it.
+  const isAwaitingFix = useAppData((state) => followsPhone && state.isAwaitingFix);
+  const hasMoved = useAppData((state) => followsPhone && state.position.status === 'moved');
   const [options, setOptions] = useState({ timeoutHours: DEFAULT_TIMEOUT_HOURS, autoOffSunset: true });
   const [isConfirming, setIsConfirming] = useState(false);
-
-  // The sheet is drawn above the navigator, so it would cover the screen that a notification opens.
-  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   const { timeZone } = location;
   const days = forecast.days.map((day) => day.forecast);
@@ -65,7 +76,7 @@ export function PaddlingSheet({ location, onClose }: PaddlingSheetProps): ReactE
   const isAfterSunset = hasSunsetPassed(days, now);
   const isStale = forecast.staleSince !== null;
   const trip = summarizeTrip(listSlotsWithin(forecast.slots, { start: now, end: end.time }), timeZone);
-  const startWarning = getStartWarning(trip, isStale);
+  const startWarning = getStartWarning(trip, isStale) ?? (hasMoved ? buildMovedWarning(location) : null);
   const noSunsetText = isAfterSunset ? 'Off for this paddle' : 'No sunset this week';
 
   const handleStart = (): void => {
@@ -114,7 +125,8 @@ export function PaddlingSheet({ location, onClose }: PaddlingSheetProps): ReactE
           />
         </ListCard>
         <Button
-          label="Start"
+          label={isAwaitingFix ? 'Confirming your position' : 'Start'}
+          isBusy={isAwaitingFix}
           icon={Play}
           onPress={startWarning ? () => setIsConfirming(true) : handleStart}
         />

@@ -1,23 +1,27 @@
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Plus from 'lucide-react-native/icons/plus';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { layout } from '@/components/layout';
 import { NotificationsDeniedNotice } from '@/components/NotificationsDeniedNotice';
+import { describeRating, RATING_ICONS } from '@/components/RatingPill';
 import type { SavedLocation } from '@/domain/location';
 import { clamp } from '@/domain/numbers';
 import { getSessionEnd, type PaddleSession } from '@/domain/paddleSession';
 import { formatClockTime, formatDuration } from '@/domain/timeText';
 import { useActions, useAppData } from '@/hooks/useAppStore';
+import { useRatedForecast } from '@/hooks/useForecast';
 import { useActiveLocation } from '@/hooks/useLocations';
 import { useNow } from '@/hooks/useNow';
 import { useActiveSession } from '@/hooks/useSession';
 import { selectWatchedLocation } from '@/store/selectors/locations';
-import { RADIUS, SPACING, usePalette } from '@/theme';
+import { getTone, RADIUS, SPACING, usePalette } from '@/theme';
 
 interface CountdownProps {
   session: PaddleSession;
@@ -46,6 +50,23 @@ function Countdown({ session, location }: CountdownProps): ReactElement {
         />
       </View>
     </>
+  );
+}
+
+/** Keeps the session's own rating in view while Now shows another launch. */
+function WatchedLaunchLink({ location }: { location: SavedLocation }): ReactElement {
+  const { selectLocation } = useActions();
+  const { upcomingSlots, staleSince } = useRatedForecast(location);
+  const rating = upcomingSlots[0]?.rated?.rating ?? null;
+  const isStale = staleSince !== null;
+  return (
+    <Banner
+      tone={getTone(rating, isStale)}
+      icon={rating ? RATING_ICONS[rating] : CircleDashed}
+      title={`Where you are paddling: ${describeRating(rating, isStale)}`}
+      lines={[`Show ${location.name}`]}
+      onPress={() => selectLocation(location.id)}
+    />
   );
 }
 
@@ -83,6 +104,7 @@ export function SessionBanner(): ReactElement | null {
           <Button label="Stop" icon={Square} isSmall onPress={stopSession} style={styles.button} />
         </View>
       </Card>
+      {location.id !== activeLocation.id && <WatchedLaunchLink location={location} />}
       <NotificationsDeniedNotice />
     </>
   );

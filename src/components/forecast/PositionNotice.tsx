@@ -3,9 +3,6 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
-import { ALERT_CHECK_TITLES } from '@/components/forecast/alertCheckText';
-import { POSITION_FAILURE_MESSAGES } from '@/components/locationText';
 import { type Coordinates, getDistanceMi } from '@/domain/geo';
 import type { SavedLocation } from '@/domain/location';
 import { formatQuantity } from '@/domain/units';
@@ -13,6 +10,10 @@ import { useAppData } from '@/hooks/useAppStore';
 import { useForecastStatus } from '@/hooks/useForecast';
 import { useUnits } from '@/hooks/usePreferences';
 import { selectIsOutsideUs } from '@/store/selectors/alerts';
+
+import { POSITION_FAILURE_MESSAGES } from '../locationText';
+import { ALERT_CHECK_TITLES } from './alertCheckText';
+import { Banner } from '../Banner';
 
 /** Says so whenever the forecast on screen may not be for where the phone is. */
 export function PositionNotice({ location }: { location: SavedLocation }): ReactElement | null {
