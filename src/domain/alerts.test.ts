@@ -1,6 +1,15 @@
+import { buildRatedAlert } from '@test/support/builders';
 import { buildTornadoWarning, parseAlertFeature } from '@test/support/sampleAlerts';
 
-import { type Alert, groupBySeverity, listActiveAlerts, mergeAlertFeed, sortAlerts } from './alerts';
+import {
+  type Alert,
+  findLeadingAlert,
+  getAlertTone,
+  groupBySeverity,
+  listActiveAlerts,
+  mergeAlertFeed,
+  sortAlerts,
+} from './alerts';
 import { DAY_MS } from './time';
 
 const NOW = Date.parse('2027-05-28T13:41:00Z');
@@ -93,5 +102,40 @@ describe('mergeAlertFeed', () => {
     expect(listIds(mergeAlertFeed({ alerts: [buildAlert('update')], isIncomplete: true }, cached))).toEqual([
       'update',
     ]);
+  });
+});
+
+describe('findLeadingAlert', () => {
+  const minorAdvisory = buildRatedAlert({ severity: 'Minor', ratingEffect: 'Caution', startsAt: NOW });
+  const severeWatch = buildRatedAlert({ severity: 'Severe', ratingEffect: 'Caution', startsAt: NOW });
+  const startedAvoid = buildRatedAlert({ severity: 'Minor', ratingEffect: 'Avoid', startsAt: NOW });
+  const laterAvoid = buildRatedAlert({ severity: 'Moderate', ratingEffect: 'Avoid', startsAt: NOW + 1 });
+
+  it('prefers a started Avoid alert to a more severe one that starts later', () => {
+    expect(findLeadingAlert([laterAvoid, startedAvoid], NOW)).toBe(startedAvoid);
+  });
+
+  it('prefers an Avoid alert that starts later to a more severe Caution alert', () => {
+    expect(findLeadingAlert([severeWatch, laterAvoid], NOW)).toBe(laterAvoid);
+  });
+
+  it('is the most severe alert when none rates Avoid', () => {
+    expect(findLeadingAlert([minorAdvisory, severeWatch], NOW)).toBe(severeWatch);
+  });
+
+  it('is null with no alerts', () => {
+    expect(findLeadingAlert([], NOW)).toBeNull();
+  });
+});
+
+describe('getAlertTone', () => {
+  it.each([
+    ['Avoid', 'Minor', 'Avoid'],
+    ['Avoid', 'Severe', 'Caution'],
+    ['Avoid', 'Extreme', null],
+    ['Caution', 'Moderate', 'Caution'],
+    ['Caution', 'Unknown', null],
+  ] as const)('is %s for severity %s and rating effect %s', (expected, severity, ratingEffect) => {
+    expect(getAlertTone([buildRatedAlert({ severity, ratingEffect })])).toBe(expected);
   });
 });

@@ -77,6 +77,21 @@ export function sortAlerts(alerts: readonly RatedAlert[]): RatedAlert[] {
   );
 }
 
+/** The alert that stands for a list: a started Avoid alert, then any Avoid alert, then the most severe. */
+export function findLeadingAlert(alerts: readonly RatedAlert[], now: Instant): RatedAlert | null {
+  const sortedAlerts = sortAlerts(alerts);
+  const avoidAlerts = sortedAlerts.filter((alert) => alert.ratingEffect === 'Avoid');
+  return avoidAlerts.find((alert) => alert.startsAt <= now) ?? avoidAlerts[0] ?? sortedAlerts[0] ?? null;
+}
+
+/** The tone of a notice about `alerts`: Avoid when any of them rates Avoid, or is Severe or Extreme. */
+export function getAlertTone(alerts: readonly RatedAlert[]): 'Caution' | 'Avoid' {
+  const hasSeriousAlert = alerts.some(
+    (alert) => alert.ratingEffect === 'Avoid' || isMoreSevere(alert.severity, 'Moderate'),
+  );
+  return hasSeriousAlert ? 'Avoid' : 'Caution';
+}
+
 export interface SeverityGroup {
   severity: Severity;
   alerts: RatedAlert[];

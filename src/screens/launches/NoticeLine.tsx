@@ -16,7 +16,7 @@ import type { NoticeKind } from './launchNotices';
 
 const NOTICE_STYLES: Record<NoticeKind, { icon: LucideIcon; tone: Tone }> = {
   avoidAlert: { icon: FACTOR_ICONS.alert, tone: 'Avoid' },
-  otherAlert: { icon: FACTOR_ICONS.alert, tone: 'Caution' },
+  cautionAlert: { icon: FACTOR_ICONS.alert, tone: 'Caution' },
   loadFailure: { icon: CloudAlert, tone: 'Stale' },
   stale: { icon: Clock, tone: 'Stale' },
   offline: { icon: WifiOff, tone: 'Stale' },

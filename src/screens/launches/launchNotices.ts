@@ -1,5 +1,6 @@
 import { ALERT_CHECK_TITLES, INCOMPLETE_ALERTS_TITLE } from '@/components/forecast/alertCheckText';
 import { CHECKING_WATER_TEXT, describeStaleAge } from '@/components/forecast/ForecastNotices';
+import { findLeadingAlert, getAlertTone } from '@/domain/alerts';
 import { describeAlertTiming } from '@/domain/alertText';
 import { isColdWaterLikely } from '@/domain/coldWater';
 import type { SavedLocation } from '@/domain/location';
@@ -11,7 +12,7 @@ import type { AppData, FailureKind } from '@/store/state';
 /** In the order that a card lists them. */
 export const NOTICE_KINDS = [
   'avoidAlert',
-  'otherAlert',
+  'cautionAlert',
   'loadFailure',
   'stale',
   'offline',
@@ -58,14 +59,15 @@ function selectForecastNotices(state: AppData, location: SavedLocation): LaunchN
 
 function selectAlertNotices(state: AppData, location: SavedLocation): LaunchNotices {
   const alerts = selectAlerts(state, location);
-  const avoidAlert = alerts.find((alert) => alert.ratingEffect === 'Avoid');
-  const leadingAlert = avoidAlert ?? alerts[0];
+  const leadingAlert = findLeadingAlert(alerts, state.now);
+  const alertKind = getAlertTone(alerts) === 'Avoid' ? 'avoidAlert' : 'cautionAlert';
   const otherAlertsText = alerts.length > 1 ? `, and ${alerts.length - 1} more` : '';
   const check = selectAlertCheck(state, location);
   const status = location.outsideUsFix ? 'outsideUs' : check.status;
   return {
-    [avoidAlert ? 'avoidAlert' : 'otherAlert']:
-      leadingAlert && describeAlertTiming(leadingAlert, location.timeZone, state.now) + otherAlertsText,
+    [alertKind]:
+      leadingAlert !== null &&
+      describeAlertTiming(leadingAlert, location.timeZone, state.now) + otherAlertsText,
     alertsUnchecked: (status === 'failed' || status === 'outsideUs') && ALERT_CHECK_TITLES[status],
     alertsPending: status === 'checking' && ALERT_CHECK_TITLES.checking,
     alertsIncomplete: check.isIncomplete && INCOMPLETE_ALERTS_TITLE,

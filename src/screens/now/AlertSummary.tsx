@@ -9,7 +9,7 @@ import { Banner } from '@/components/Banner';
 import { getAlertCheckTitle } from '@/components/forecast/alertCheckText';
 import { layout } from '@/components/layout';
 import { Touchable } from '@/components/Touchable';
-import { isMoreSevere } from '@/domain/alerts';
+import { findLeadingAlert, getAlertTone } from '@/domain/alerts';
 import { describeAlertTiming, formatSeverityCounts } from '@/domain/alertText';
 import type { SavedLocation } from '@/domain/location';
 import { useAlertCheck, useAlerts } from '@/hooks/useAlerts';
@@ -26,15 +26,11 @@ interface AlertSummaryProps {
 export function AlertBanner({ location, onPress }: AlertSummaryProps): ReactElement | null {
   const alerts = useAlerts(location);
   const now = useNow();
-  const leadingAlert =
-    alerts.find((alert) => alert.ratingEffect === 'Avoid' && alert.startsAt <= now) ?? alerts[0];
+  const leadingAlert = findLeadingAlert(alerts, now);
   if (!leadingAlert) return null;
-  const isSerious = alerts.some(
-    (alert) => alert.ratingEffect === 'Avoid' || isMoreSevere(alert.severity, 'Moderate'),
-  );
   return (
     <Banner
-      tone={isSerious ? 'Avoid' : 'Caution'}
+      tone={getAlertTone(alerts)}
       icon={Siren}
       title={formatSeverityCounts(alerts)}
       lines={[describeAlertTiming(leadingAlert, location.timeZone, now)]}

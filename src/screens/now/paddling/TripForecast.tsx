@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { ForecastNotices } from '@/components/forecast/ForecastNotices';
 import { RATING_ICONS } from '@/components/RatingPill';
+import { getAlertTone } from '@/domain/alerts';
 import { describeAlertTiming } from '@/domain/alertText';
 import type { SavedLocation } from '@/domain/location';
 import { formatCount } from '@/domain/timeText';
@@ -33,7 +34,7 @@ export function TripForecast({ location, trip, isStale }: TripForecastProps): Re
       />
       {alerts.length > 0 && (
         <Banner
-          tone={alerts.some((alert) => alert.ratingEffect === 'Avoid') ? 'Avoid' : 'Caution'}
+          tone={getAlertTone(alerts)}
           icon={Siren}
           title={formatCount(alerts.length, 'active alert')}
           lines={alerts.map((alert) => describeAlertTiming(alert, location.timeZone, now))}
