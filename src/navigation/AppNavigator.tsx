@@ -30,7 +30,7 @@ const NAVIGATION_THEMES = { light: buildNavigationTheme('light'), dark: buildNav
 
 export function AppNavigator(): ReactElement {
   const { notifications } = useServices();
-  const { selectLocation } = useActions();
+  const { activateLocation } = useActions();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
   const hasTabs = useAppData(
@@ -40,12 +40,12 @@ export function AppNavigator(): ReactElement {
 
   const openTarget = useCallback(
     async (target: NotificationTarget): Promise<void> => {
-      await selectLocation(target.locationId);
+      await activateLocation(target.locationId);
       if (target.screen === 'HourDetail') navigationRef.navigate('HourDetail', { time: target.time });
       else if (target.screen === 'Alerts') navigationRef.navigate('Alerts');
       else navigationRef.navigate('Tabs', { screen: 'Now' }, { pop: true });
     },
-    [navigationRef, selectLocation],
+    [navigationRef, activateLocation],
   );
 
   useEffect(

@@ -10,15 +10,15 @@ import {
   refreshActiveLocation,
 } from './actions/lifecycleActions';
 import {
+  activateLocation,
+  activatePlace,
   addLaunch,
   discardRemovedLaunch,
   removeLaunch,
-  selectLocation,
-  selectPlace,
   undoRemoveLaunch,
   updateLaunch,
 } from './actions/locationActions';
-import { selectCurrentPosition } from './actions/positionActions';
+import { activateCurrentPosition } from './actions/positionActions';
 import { checkConditions, refreshAllLocations } from './actions/refreshActions';
 import { dismissWarnings, extendSession, startSession, stopSession } from './actions/sessionActions';
 import { dismissUnreadableRecords, setLimits, updatePreferences } from './actions/settingsActions';
@@ -28,6 +28,9 @@ import { createPersistence } from './storage/persistence';
 import type { StoreContext } from './StoreContext';
 
 const ACTIONS = {
+  activateCurrentPosition,
+  activateLocation,
+  activatePlace,
   addLaunch,
   checkConditions,
   discardRemovedLaunch,
@@ -41,9 +44,6 @@ const ACTIONS = {
   refreshActiveLocation,
   refreshAllLocations,
   removeLaunch,
-  selectCurrentPosition,
-  selectLocation,
-  selectPlace,
   setLimits,
   startSession,
   stopSession,

@@ -13,12 +13,12 @@ import { SPACING } from '@/theme';
 import { DawnScene } from './DawnScene';
 
 export function DisclaimerScreen(): ReactElement {
-  const { updatePreferences, selectCurrentPosition } = useActions();
+  const { updatePreferences, activateCurrentPosition } = useActions();
   const hasLocation = useSavedLocations().length > 0;
   const insets = useSafeAreaInsets();
 
   const handleContinue = (): void => {
-    if (!hasLocation) void selectCurrentPosition();
+    if (!hasLocation) void activateCurrentPosition();
     void updatePreferences({ disclaimerAccepted: true });
   };
 

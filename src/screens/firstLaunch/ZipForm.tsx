@@ -18,7 +18,7 @@ interface ZipFormProps {
 }
 
 export function ZipForm({ onDone }: ZipFormProps): ReactElement {
-  const { selectPlace, selectCurrentPosition } = useActions();
+  const { activatePlace, activateCurrentPosition } = useActions();
   const { device } = useServices();
   const [text, setText] = useState('');
   const [submitError, setSubmitError] = useState<string | null>(null);
@@ -33,13 +33,13 @@ export function ZipForm({ onDone }: ZipFormProps): ReactElement {
 
   const handleSubmit = async (): Promise<void> => {
     if (!result.isValid) setSubmitError(result.message);
-    else if (await selectPlace(result.value)) onDone();
+    else if (await activatePlace(result.value)) onDone();
     else setSubmitError(LOCATION_LIMIT_MESSAGE);
   };
 
   const handleLocate = async (): Promise<void> => {
     setPositionOutcome('locating');
-    const failure = await selectCurrentPosition();
+    const failure = await activateCurrentPosition();
     setPositionOutcome(failure);
     if (failure === null) onDone();
   };

@@ -32,7 +32,7 @@ function useDueRefresh(): void {
 }
 
 export function LaunchesScreen({ navigation }: StackScreenProps<'Launches'>): ReactElement {
-  const { refreshAllLocations, selectLocation } = useActions();
+  const { refreshAllLocations, activateLocation } = useActions();
   const locations = useSavedLocations();
   const activeId = useActiveLocation().id;
   const [menuLocationId, setMenuLocationId] = useState<string | null>(null);
@@ -43,7 +43,7 @@ export function LaunchesScreen({ navigation }: StackScreenProps<'Launches'>): Re
   useDueRefresh();
 
   const handleSelect = (locationId: string): void => {
-    void selectLocation(locationId);
+    void activateLocation(locationId);
     navigation.goBack();
   };
 

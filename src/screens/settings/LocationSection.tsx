@@ -13,7 +13,7 @@ import type { PositionFailure } from '@/store/actions/positionActions';
 
 export function LocationSection(): ReactElement {
   const navigation = useNavigation();
-  const { selectCurrentPosition } = useActions();
+  const { activateCurrentPosition } = useActions();
   const location = useActiveLocation();
   const launchCount = useSavedLocations().length;
   const [isLocating, setIsLocating] = useState(false);
@@ -24,7 +24,7 @@ export function LocationSection(): ReactElement {
   const handleLocate = async (): Promise<void> => {
     setFailure(null);
     setIsLocating(true);
-    const outcome = await selectCurrentPosition();
+    const outcome = await activateCurrentPosition();
     setIsLocating(false);
     setFailure(outcome);
     // A fix can take seconds, in which the paddler may have gone to another screen.

@@ -15,10 +15,10 @@ it('refuses an eleventh launch', async () => {
   expect(listNames(store)).toHaveLength(10);
 });
 
-it('selects the launch that is already at a place instead of adding another', async () => {
+it('activates the launch that is already at a place instead of adding another', async () => {
   const { store } = await createTestStore({ scenario: 'launches' });
 
-  await store.actions.selectPlace(PLACES.lothian);
+  await store.actions.activatePlace(PLACES.lothian);
 
   expect(getActiveLocation(store).name).toBe('Jug Bay');
   expect(listNames(store)).toHaveLength(3);

@@ -12,7 +12,7 @@ import { followPosition } from './positionActions';
 import { refreshLocation } from './refreshActions';
 
 /** Shows the location's cached forecast at once, then refreshes what is due. */
-export function selectLocation(context: StoreContext, locationId: string): void {
+export function activateLocation(context: StoreContext, locationId: string): void {
   const location = selectLocationById(context.getState(), locationId);
   if (!location) return;
   context.setState({ now: Date.now(), locations: { ...context.getState().locations, activeId: locationId } });
@@ -20,7 +20,7 @@ export function selectLocation(context: StoreContext, locationId: string): void 
   void followPosition(context);
 }
 
-/** Saves `place` as a launch and selects it. Returns `false` when the list is full. */
+/** Saves `place` as a launch and activates it. Returns `false` when the list is full. */
 export function addLaunch(
   context: StoreContext,
   place: Place,
@@ -33,19 +33,19 @@ export function addLaunch(
     locations: { ...locations, saved: [...locations.saved, location] },
     removedLocation: null,
   });
-  selectLocation(context, location.id);
+  activateLocation(context, location.id);
   return true;
 }
 
-/** Selects the launch that is already at `place`, or adds one. Returns `false` when the list is full. */
-export function selectPlace(context: StoreContext, place: Place): boolean {
+/** Activates the launch that is already at `place`, or adds one. Returns `false` when the list is full. */
+export function activatePlace(context: StoreContext, place: Place): boolean {
   const existing = context
     .getState()
     .locations.saved.find(
       ({ source, lat, lon }) => source === 'manual' && lat === place.lat && lon === place.lon,
     );
   if (!existing) return addLaunch(context, place);
-  selectLocation(context, existing.id);
+  activateLocation(context, existing.id);
   return true;
 }
 

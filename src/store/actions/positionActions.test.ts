@@ -19,7 +19,7 @@ describe('the first fix', () => {
     const { services, store } = await createTestStore({ seed: null });
     services.location.position = { lat: 38.978456, lon: -76.492234 };
 
-    await settle(store.actions.selectCurrentPosition());
+    await settle(store.actions.activateCurrentPosition());
 
     expect(getActiveLocation(store)).toMatchObject({
       lat: 38.978,
@@ -34,7 +34,7 @@ describe('the first fix', () => {
     const { store } = await createTestStore({ scenario: 'gps-timeout' });
     const startedAt = Date.now();
 
-    const failure = await settle(store.actions.selectCurrentPosition());
+    const failure = await settle(store.actions.activateCurrentPosition());
 
     expect([failure, Date.now() - startedAt]).toEqual(['unavailable', 10_000]);
   });
@@ -43,7 +43,7 @@ describe('the first fix', () => {
     const { services, store } = await createTestStore({ seed: null });
     services.nws.failWith('dropped');
 
-    await settle(store.actions.selectCurrentPosition());
+    await settle(store.actions.activateCurrentPosition());
 
     expect(getActiveLocation(store).zip).toBe('21401');
   });
@@ -52,7 +52,7 @@ describe('the first fix', () => {
     const { services, store } = await createTestStore({ seed: null });
     services.location.position = { lat: 67.9, lon: -152 };
 
-    await settle(store.actions.selectCurrentPosition());
+    await settle(store.actions.activateCurrentPosition());
 
     expect(getActiveLocation(store)).toMatchObject({ lat: 67.9, zip: null });
   });
@@ -62,7 +62,7 @@ describe('outside the US', () => {
   it('uses the nearest ZIP within 25 miles', async () => {
     const { store } = await createTestStore({ scenario: 'near-border' });
 
-    await settle(store.actions.selectCurrentPosition());
+    await settle(store.actions.activateCurrentPosition());
 
     expect(getActiveLocation(store)).toMatchObject({
       zip: '98281',
@@ -75,7 +75,7 @@ describe('outside the US', () => {
     const { services, store } = await createTestStore({ scenario: 'near-border' });
     services.location.position = { lat: 49.7, lon: -123.15 };
 
-    const failure = await settle(store.actions.selectCurrentPosition());
+    const failure = await settle(store.actions.activateCurrentPosition());
 
     expect([failure, store.getState().locations.saved]).toEqual(['outsideUs', []]);
   });
@@ -173,7 +173,7 @@ describe('on return to the foreground', () => {
 
   it('stops saying "outside the US" for a typed ZIP', async () => {
     const { services, store } = await createTestStore({ scenario: 'outside-us', seed: undefined });
-    await settle(store.actions.selectCurrentPosition());
+    await settle(store.actions.activateCurrentPosition());
     expect(store.getState().position.status).toBe('outsideUs');
     services.location.position = PLACES.annapolis;
 
@@ -186,8 +186,8 @@ describe('on return to the foreground', () => {
 it('keeps a ZIP that was chosen while a requested fix was pending', async () => {
   const { services, store } = await createTestStore();
   services.location.getPosition = () => new Promise((resolve) => setTimeout(resolve, 9000, PLACES.lothian));
-  const request = store.actions.selectCurrentPosition();
-  await store.actions.selectPlace(PLACES.seattle);
+  const request = store.actions.activateCurrentPosition();
+  await store.actions.activatePlace(PLACES.seattle);
 
   await settle(request);
 

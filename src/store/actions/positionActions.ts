@@ -146,8 +146,8 @@ async function updateGpsLocation(
 }
 
 /** Asks for permission and makes the phone's position the active location. Resolves `null` on success. */
-export function selectCurrentPosition(context: StoreContext): Promise<PositionFailure | null> {
-  return context.runShared('selectCurrentPosition', () => updateGpsLocation(context, true));
+export function activateCurrentPosition(context: StoreContext): Promise<PositionFailure | null> {
+  return context.runShared('activateCurrentPosition', () => updateGpsLocation(context, true));
 }
 
 /** Moves the active location with the phone, when it is the one that follows it. It stays fixed in a session. */

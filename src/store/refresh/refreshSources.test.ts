@@ -60,7 +60,7 @@ describe('sequential round trips before the first rating', () => {
   it('are 2 for a new GPS position', async () => {
     const world = await createTestStore({ configure: configureShore, seed: null });
 
-    expect(await countRoundTrips(world, world.store.actions.selectCurrentPosition)).toBe(2);
+    expect(await countRoundTrips(world, world.store.actions.activateCurrentPosition)).toBe(2);
   });
 });
 

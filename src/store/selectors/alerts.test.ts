@@ -49,7 +49,7 @@ describe('selectAlerts', () => {
     services.nws.landAlerts = [buildTornadoWarning()];
     services.nws.marineAlerts = [buildSmallCraftAdvisory()];
 
-    await settle(store.actions.selectCurrentPosition());
+    await settle(store.actions.activateCurrentPosition());
 
     expect(listEvents(store)).toEqual(['Tornado Warning', 'Small Craft Advisory']);
   });

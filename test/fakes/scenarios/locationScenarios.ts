@@ -34,7 +34,7 @@ function buildFirstLaunchScenario(
 /** Saves the phone's position as the location that follows it. */
 export async function seedGpsLocation({ actions }: AppStore) {
   await actions.updatePreferences({ disclaimerAccepted: true });
-  await actions.selectCurrentPosition();
+  await actions.activateCurrentPosition();
   await actions.refreshActiveLocation();
 }
 

@@ -19,7 +19,7 @@ async function seedThreeLaunches(store: AppStore) {
     name: 'Triadelphia Reservoir',
     waterTemperature: { tempF: 58, enteredAt: Date.now() },
   });
-  await store.actions.selectPlace(PLACES.annapolis);
+  await store.actions.activatePlace(PLACES.annapolis);
 }
 
 async function seedThreeUnloadedLaunches(store: AppStore) {

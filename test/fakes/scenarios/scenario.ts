@@ -24,7 +24,7 @@ export function isOnBay({ lat, lon }: Coordinates) {
   return lat > 38.9 && lat < 39.1 && lon > -76.505 && lon < -76.3;
 }
 
-/** Saves a launch, selects it, and loads everything for it. */
+/** Saves a launch, activates it, and loads everything for it. */
 export async function seedLaunch(
   store: AppStore,
   place: Place = PLACES.annapolis,

@@ -55,7 +55,7 @@ function Countdown({ session, location }: CountdownProps): ReactElement {
 
 /** Keeps the session's own rating in view while Now shows another launch. */
 function WatchedLaunchLink({ location }: { location: SavedLocation }): ReactElement {
-  const { selectLocation } = useActions();
+  const { activateLocation } = useActions();
   const { upcomingSlots, staleSince } = useRatedForecast(location);
   const rating = upcomingSlots[0]?.rated?.rating ?? null;
   const isStale = staleSince !== null;
@@ -65,7 +65,7 @@ function WatchedLaunchLink({ location }: { location: SavedLocation }): ReactElem
       icon={rating ? RATING_ICONS[rating] : CircleDashed}
       title={`Where you are paddling: ${describeRating(rating, isStale)}`}
       lines={[`Show ${location.name}`]}
-      onPress={() => selectLocation(location.id)}
+      onPress={() => activateLocation(location.id)}
     />
   );
 }
