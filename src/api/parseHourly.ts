@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { capitalize } from '@/domain/factorText';
 import { computeFeelsLike } from '@/domain/feelsLike';
 import type { HourForecast } from '@/domain/forecast';
+import { capitalize } from '@/domain/text';
 import { floorToHour } from '@/domain/time';
 
 import type { ParsedGrid } from './parseGridpoint';

@@ -1,4 +1,4 @@
-import { capitalize } from '@/domain/factorText';
+import { capitalize } from '@/domain/text';
 
 export interface WeatherEntry {
   coverage?: string | null;

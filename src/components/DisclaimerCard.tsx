@@ -8,8 +8,6 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { layout } from './layout';
 
-export const TAGLINE = 'Paddling weather, rated by your limits.';
-
 const TITLE = 'A planning aid only';
 const MESSAGE =
   'Forecasts can be wrong, and water changes fast. Skeg does not replace your judgment or official warnings. Wear a life jacket and dress for the water.';

@@ -4,9 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFieldBorderColor } from '@/hooks/useFieldBorderColor';
 import { RADIUS, SIZES, usePalette } from '@/theme';
 
-import { useFieldBorderColor } from './TextField';
 import { Touchable } from './Touchable';
 
 const REPEAT_DELAY_MS = 400;

@@ -1,16 +1,7 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import {
-  type KeyboardTypeOptions,
-  Platform,
-  StyleSheet,
-  TextInput,
-  type TextInputProps,
-  View,
-} from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import type { Quantity } from '@/domain/units';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFieldBorderColor } from '@/hooks/useFieldBorderColor';
 import {
   MAX_FONT_SCALES,
   RADIUS,
@@ -23,26 +14,8 @@ import {
 } from '@/theme';
 
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { layout } from './layout';
-
-export function FieldError({ message }: { message: string }): ReactElement {
-  const color = usePalette().tones.Avoid.text;
-  useAnnouncement(message);
-  return (
-    <View accessible role="alert" style={layout.row}>
-      <CircleAlert size={SIZES.iconSmall + 1} color={color} />
-      <AppText variant="detailStrong" color={color} style={layout.fill}>
-        {message}
-      </AppText>
-    </View>
-  );
-}
-
-/** A keypad with a decimal mark, and with a minus sign for a temperature. No iOS number pad has one. */
-export function getKeyboardType(quantity: Quantity): KeyboardTypeOptions {
-  if (quantity !== 'temperature') return 'decimal-pad';
-  return Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-}
 
 interface PlainInputProps extends TextInputProps {
   /** What a screen reader says. */
@@ -72,13 +45,6 @@ export function PlainInput({
       {...inputProps}
     />
   );
-}
-
-/** The outline of a field: an error outranks the focus. */
-export function useFieldBorderColor(hasError: boolean, isFocused: boolean, restingColor: string): string {
-  const palette = usePalette();
-  if (hasError) return palette.tones.Avoid.fill;
-  return isFocused ? palette.accent : restingColor;
 }
 
 interface TextFieldProps extends Omit<PlainInputProps, 'onFocus' | 'onBlur'> {

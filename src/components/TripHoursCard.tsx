@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_TRIP_HOURS, MIN_TRIP_HOURS } from '@/domain/preferences';
-import { formatCount } from '@/domain/timeText';
+import { formatCount } from '@/domain/text';
 import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { SPACING } from '@/theme';
 

@@ -1,6 +1,7 @@
 import type { Factor, FactorOfKind } from './factors';
 import type { FeelsKind } from './feelsLike';
 import { listLimitingFactors, type RatedHour } from './rateHour';
+import { capitalize, joinPhrases } from './text';
 import { formatPreciseQuantity, formatQuantity, type UnitSystem } from './units';
 
 const FEELS_KIND_NAMES: Record<FeelsKind, string> = {
@@ -8,16 +9,6 @@ const FEELS_KIND_NAMES: Record<FeelsKind, string> = {
   heatIndex: 'heat index',
   air: 'air temperature',
 };
-
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-/** "wind, gusts and fog" */
-export function joinPhrases(phrases: readonly string[], conjunction = 'and'): string {
-  if (phrases.length <= 1) return phrases.join('');
-  return `${phrases.slice(0, -1).join(', ')} ${conjunction} ${phrases.at(-1)}`;
-}
 
 /** The factor in a word or two, as it reads inside a sentence: "gusts", "cold water". */
 export function getFactorName(factor: Factor): string {

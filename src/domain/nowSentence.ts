@@ -1,9 +1,10 @@
 import { getFactorScale } from './factorScale';
-import { capitalize, getFactorName, joinPhrases, listCauses } from './factorText';
+import { getFactorName, listCauses } from './factorText';
 import type { Limits } from './limits';
 import type { HourSlot } from './rateForecast';
 import { listLimitingFactors, type RatedHour } from './rateHour';
 import { isWorseRating } from './rating';
+import { capitalize, joinPhrases } from './text';
 import { formatTime } from './timeText';
 import { formatPreciseQuantity, type UnitSystem } from './units';
 

@@ -1,6 +1,6 @@
 import { acceptInput, type InputResult, normalizeTypedText, rejectInput } from './inputResult';
 import { roundTo } from './numbers';
-import { formatCount } from './timeText';
+import { formatCount } from './text';
 import {
   appendUnit,
   convertToBase,

@@ -1,8 +1,8 @@
 import type { HourSlot } from './rateForecast';
 import { isFullyForecast } from './rateHour';
 import type { RecommendedInterval } from './recommendedInterval';
+import { formatCount } from './text';
 import type { Instant } from './time';
-import { formatCount } from './timeText';
 import { formatQuantity, type UnitSystem } from './units';
 
 /** "Ideal throughout, gusts to 14 mph", then a line for a tentative interval. */

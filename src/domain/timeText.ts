@@ -1,4 +1,5 @@
 import { addLocalDays, getLocalDate, getWallClock, type LocalDate } from './localTime';
+import { formatCount } from './text';
 import { DAY_MS, HOUR_MS, type Instant, type Interval, MINUTE_MS } from './time';
 
 const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
@@ -103,11 +104,6 @@ export function formatUnambiguousHour(hourStart: Instant, timeZone: string): str
     (adjacentHour) => formatTime(adjacentHour, timeZone) === text,
   );
   return isRepeated ? `${text} ${formatZoneAbbreviation(hourStart, timeZone)}` : text;
-}
-
-/** "1 hour", "3 hours" */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** "1 h 06 min" or "45 min", rounded up to the minute. */

@@ -1,8 +1,9 @@
 import type { FactorKind } from './factors';
-import { capitalize, getFactorName, summarizeCauses } from './factorText';
+import { getFactorName, summarizeCauses } from './factorText';
 import { findWorstSlotRating, type HourSlot } from './rateForecast';
 import { findFactor, listLimitingFactors } from './rateHour';
 import type { Rating } from './rating';
+import { capitalize } from './text';
 import { formatTime } from './timeText';
 
 export interface TripSummary {

@@ -7,9 +7,14 @@ import type { FakeServices } from '../fakes/fakeServices';
 import { PLACES } from '../fakes/FakeZipResolver';
 import type { FakeNws } from '../fakes/nws/FakeNws';
 import { buildJsonResponse, type Endpoint } from '../fakes/nws/protocol';
+import { isOnBay } from '../fakes/scenarios/scenario';
 
 /** Past every cache's refresh age, while station readings are still recent. */
 const REFRESH_AGE_MS = 31 * MINUTE_MS;
+
+export function configureBay({ nws }: FakeServices) {
+  nws.isMarine = isOnBay;
+}
 
 export function selectActive<Result>(store: AppStore, selector: LocationSelector<Result>) {
   return selector(store.getState(), getActiveLocation(store));
@@ -24,6 +29,11 @@ export async function runToIdle(action: Promise<unknown>) {
 /** Refreshes whatever is due, as a return to the foreground does. */
 export function refreshDue(store: AppStore) {
   return runToIdle(store.actions.handleForeground());
+}
+
+/** Refreshes every source, due or not, as a pull does. */
+export function forceRefresh(store: AppStore) {
+  return settle(store.actions.refreshActiveLocation());
 }
 
 export function refreshAfter(store: AppStore, delayMs = REFRESH_AGE_MS) {

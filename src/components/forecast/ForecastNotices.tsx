@@ -9,7 +9,6 @@ import type { ReactElement } from 'react';
 import type { SavedLocation } from '@/domain/location';
 import type { HourSlot } from '@/domain/rateForecast';
 import { type Instant, isOlderThan, MINUTE_MS } from '@/domain/time';
-import { formatAge, formatDayAndTime } from '@/domain/timeText';
 import { useAlertCheck } from '@/hooks/useAlerts';
 import { useForecastStatus, useRatedForecast } from '@/hooks/useForecast';
 import { useNow } from '@/hooks/useNow';
@@ -22,16 +21,15 @@ import {
   INCOMPLETE_ALERTS_MESSAGE,
   INCOMPLETE_ALERTS_TITLE,
 } from './alertCheckText';
+import {
+  describeOfflineData,
+  describeStaleAge,
+  FORECAST_STATUS_TITLES,
+  STALE_ADVICE,
+} from './forecastStatusText';
 
 // A routine recheck of alerts shows no banner, which would move the screen every few minutes.
 const ROUTINE_CHECK_MAX_AGE_MS = 10 * MINUTE_MS;
-
-export const CHECKING_WATER_TEXT = 'Checking the water';
-export const STALE_ADVICE = 'Conditions may have changed. Reconnect before you launch.';
-
-export function describeStaleAge(staleSince: Instant, now: Instant): string {
-  return staleSince > now ? 'Stale · age unknown' : `Stale · ${formatAge(now - staleSince)} old`;
-}
 
 interface ForecastNoticesProps {
   location: SavedLocation;
@@ -55,7 +53,7 @@ function ConnectionNotices({ location, onOpenAlerts }: ForecastNoticesProps): Re
         <Banner
           tone="Stale"
           icon={WifiOff}
-          title={`Offline – data from ${formatDayAndTime(fetchedAt, location.timeZone, now)}`}
+          title={describeOfflineData(fetchedAt, location.timeZone, now)}
           lines={[
             ...(failure === 'offline' ? [] : ['The weather service is not answering.']),
             ...(hasAlertFailure ? [`${ALERT_CHECK_TITLES.failed}. ${lastCheckText}`] : []),
@@ -98,7 +96,7 @@ function PendingNotice({ location }: { location: SavedLocation }): ReactElement 
   const areAlertsUnknown =
     status === 'checking' && (checkedAt === null || isOlderThan(checkedAt, ROUTINE_CHECK_MAX_AGE_MS, now));
   if (!areAlertsUnknown && !isWaterPending) return null;
-  const title = areAlertsUnknown ? ALERT_CHECK_TITLES.checking : CHECKING_WATER_TEXT;
+  const title = areAlertsUnknown ? ALERT_CHECK_TITLES.checking : FORECAST_STATUS_TITLES.waterPending;
   return <Banner tone="Stale" icon={CloudDownload} title={title} lines={['Ratings may get worse.']} />;
 }
 
@@ -119,7 +117,7 @@ export function ForecastNotices(props: ForecastNoticesProps): ReactElement {
         <Banner
           tone="Caution"
           icon={CloudAlert}
-          title="Limited forecast"
+          title={FORECAST_STATUS_TITLES.limited}
           lines={["Gusts and storm chance didn't load from the weather service."]}
         />
       )}
@@ -127,7 +125,7 @@ export function ForecastNotices(props: ForecastNoticesProps): ReactElement {
         <Banner
           tone="Caution"
           icon={Waves}
-          title="The water was not checked"
+          title={FORECAST_STATUS_TITLES.waterUnchecked}
           lines={['Wind and waves on open water may be worse than this rating.']}
         />
       )}

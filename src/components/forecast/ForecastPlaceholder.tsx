@@ -11,17 +11,18 @@ import type { FailureKind } from '@/store/state';
 
 import { EmptyState } from '../EmptyState';
 import { Skeleton } from '../Skeleton';
+import { FORECAST_STATUS_TITLES } from './forecastStatusText';
 
 const SERVICE_FAILURE = {
   icon: CloudAlert,
-  title: "Couldn't load the forecast",
+  title: FORECAST_STATUS_TITLES.failed,
   message: 'The weather service is not answering. Try again in a minute.',
 };
 
 const FAILURE_STATES: Record<FailureKind, { icon: LucideIcon; title: string; message: string }> = {
   offline: {
     icon: CloudOff,
-    title: 'Connect to load forecast',
+    title: FORECAST_STATUS_TITLES.needsConnection,
     message: 'Once it loads, Skeg keeps it on your phone for when you have no signal.',
   },
   unavailable: SERVICE_FAILURE,
@@ -44,7 +45,7 @@ interface ForecastPlaceholderProps {
 export function ForecastPlaceholder({ location, skeletonHeights }: ForecastPlaceholderProps): ReactElement {
   const { refreshActiveLocation } = useActions();
   const { failure, isLoading, isRefreshing } = useForecastStatus(location);
-  if (isLoading) return <Skeleton label="Loading forecast" blockHeights={skeletonHeights} />;
+  if (isLoading) return <Skeleton label={FORECAST_STATUS_TITLES.loading} blockHeights={skeletonHeights} />;
   // With no failure, NWS answered with hours that have all passed.
   return (
     <EmptyState

@@ -1,6 +1,5 @@
 import type { RatedAlert } from '../alerts';
 import { formatAlertTiming } from '../alertText';
-import { capitalize, joinPhrases } from '../factorText';
 import type { SavedLocation } from '../location';
 import type { EndReason } from '../paddleSession';
 import type { RatedHour } from '../rateHour';
@@ -8,6 +7,7 @@ import type { Instant } from '../time';
 import { formatDuration, formatTime } from '../timeText';
 import type { UnitSystem } from '../units';
 import type { NotificationContent } from './notification';
+import { capitalize, joinPhrases } from '../text';
 
 export interface TextContext {
   location: Pick<SavedLocation, 'id' | 'name' | 'timeZone'>;

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card, ListCard, SectionCaption } from '@/components/Card';
-import { DisclaimerCard, TAGLINE } from '@/components/DisclaimerCard';
+import { DisclaimerCard } from '@/components/DisclaimerCard';
 import { layout } from '@/components/layout';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/ScreenHeader';
+import { TAGLINE } from '@/components/tagline';
 import { useServices } from '@/hooks/useAppStore';
 import { SPACING } from '@/theme';
 

@@ -4,10 +4,11 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
 import { layout } from '@/components/layout';
 import { PlacePreview } from '@/components/PlacePreview';
 import { PositionFailureNotice } from '@/components/PositionFailureNotice';
-import { FieldError, TextField } from '@/components/TextField';
+import { TextField } from '@/components/TextField';
 import { COORDINATES_EXAMPLE } from '@/domain/coordinates/anglePair';
 import { usePalette } from '@/theme';
 

@@ -1,5 +1,5 @@
 import type { Alert } from '@/domain/alerts';
-import { capitalize } from '@/domain/factorText';
+import { capitalize } from '@/domain/text';
 
 export interface AlertSection {
   heading: string | null;

@@ -4,6 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
+import { FORECAST_STATUS_TITLES } from '@/components/forecast/forecastStatusText';
 import { IconButton } from '@/components/IconButton';
 import type { SavedLocation } from '@/domain/location';
 import { useActions } from '@/hooks/useAppStore';
@@ -15,12 +16,13 @@ const LINES = ["Bite times still work, but they aren't rated for paddling."];
 export function NoForecastNotice({ location }: { location: SavedLocation }): ReactElement {
   const { refreshActiveLocation } = useActions();
   const { failure, isLoading, isRefreshing } = useForecastStatus(location);
-  if (isLoading) return <Banner tone="Stale" icon={CloudDownload} title="Loading forecast" lines={LINES} />;
+  if (isLoading)
+    return <Banner tone="Stale" icon={CloudDownload} title={FORECAST_STATUS_TITLES.loading} lines={LINES} />;
   return (
     <Banner
       tone="Stale"
       icon={CloudOff}
-      title={failure === 'offline' ? 'Connect to load forecast' : "Couldn't load the forecast"}
+      title={failure === 'offline' ? FORECAST_STATUS_TITLES.needsConnection : FORECAST_STATUS_TITLES.failed}
       lines={LINES}
       action={
         <IconButton

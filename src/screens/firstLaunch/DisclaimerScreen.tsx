@@ -4,8 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { DisclaimerCard, TAGLINE } from '@/components/DisclaimerCard';
+import { DisclaimerCard } from '@/components/DisclaimerCard';
 import { layout } from '@/components/layout';
+import { TAGLINE } from '@/components/tagline';
 import { useActions } from '@/hooks/useAppStore';
 import { useSavedLocations } from '@/hooks/useLocations';
 import { SPACING } from '@/theme';

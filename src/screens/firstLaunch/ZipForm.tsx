@@ -3,10 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
 import { layout } from '@/components/layout';
 import { LOCATION_LIMIT_MESSAGE, POSITION_FAILURE_MESSAGES } from '@/components/locationText';
 import { PlacePreview } from '@/components/PlacePreview';
-import { FieldError, TextField } from '@/components/TextField';
+import { TextField } from '@/components/TextField';
 import { formatPlaceName } from '@/domain/location';
 import { useActions, useServices } from '@/hooks/useAppStore';
 import { useZipLookup } from '@/hooks/useZipLookup';

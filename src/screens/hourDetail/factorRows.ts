@@ -2,10 +2,11 @@ import { describeAlertTiming } from '@/domain/alertText';
 import { describeFactorBasis } from '@/domain/factorBasis';
 import type { Factor, FactorKind } from '@/domain/factors';
 import { type FactorScale, getFactorScale } from '@/domain/factorScale';
-import { capitalize, describeFactor, getFactorName } from '@/domain/factorText';
+import { describeFactor, getFactorName } from '@/domain/factorText';
 import type { Limits } from '@/domain/limits';
 import type { CriticalField, RatedHour } from '@/domain/rateHour';
 import type { Rating } from '@/domain/rating';
+import { capitalize } from '@/domain/text';
 import type { Instant } from '@/domain/time';
 import { formatPreciseQuantity, getPreciseValue, type UnitSystem } from '@/domain/units';
 

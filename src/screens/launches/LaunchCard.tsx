@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { AppText } from '@/components/AppText';
+import { FORECAST_STATUS_TITLES } from '@/components/forecast/forecastStatusText';
 import { IconButton } from '@/components/IconButton';
 import { layout } from '@/components/layout';
 import { WATER_TYPE_NAMES } from '@/components/locationText';
@@ -21,8 +22,6 @@ import { RADIUS, SIZES, SPACING, usePalette } from '@/theme';
 import { describeRatingChanges, LaunchHours } from './LaunchHours';
 import { NOTICE_KINDS, selectLaunchNotices } from './launchNotices';
 import { NoticeLine } from './NoticeLine';
-
-const LOADING_TEXT = 'Loading forecast';
 
 /** "20833 · Sheltered · Water 58°F" */
 function describeLaunch(location: SavedLocation, waterType: WaterType | null, units: UnitSystem): string {
@@ -63,7 +62,7 @@ export function LaunchCard({
   const rating = upcomingSlots[0]?.rated?.rating ?? null;
   const isStale = staleSince !== null;
   const summary = [
-    `${location.name}: ${isLoading ? LOADING_TEXT : describeRating(rating, isStale)}`,
+    `${location.name}: ${isLoading ? FORECAST_STATUS_TITLES.loading : describeRating(rating, isStale)}`,
     hasForecast && describeRatingChanges(upcomingSlots, location.timeZone),
     ...notices.map(({ text }) => text),
     subtitle,
@@ -99,7 +98,7 @@ export function LaunchCard({
           <View style={[layout.row, styles.skeleton, { backgroundColor: palette.surfaceRaised }]}>
             <ActivityIndicator color={palette.accent} />
             <AppText variant="label" isSecondary style={layout.fill}>
-              {LOADING_TEXT}
+              {FORECAST_STATUS_TITLES.loading}
             </AppText>
           </View>
         )}

@@ -4,11 +4,11 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
 import { layout } from '@/components/layout';
 import { LOCATION_LIMIT_MESSAGE } from '@/components/locationText';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/ScreenHeader';
-import { FieldError } from '@/components/TextField';
 import { MAX_LOCATION_COUNT } from '@/domain/location';
 import { MINUTE_MS } from '@/domain/time';
 import { useActions, useAppData } from '@/hooks/useAppStore';

@@ -1,10 +1,13 @@
 import { ALERT_CHECK_TITLES, INCOMPLETE_ALERTS_TITLE } from '@/components/forecast/alertCheckText';
-import { CHECKING_WATER_TEXT, describeStaleAge } from '@/components/forecast/ForecastNotices';
+import {
+  describeOfflineData,
+  describeStaleAge,
+  FORECAST_STATUS_TITLES,
+} from '@/components/forecast/forecastStatusText';
 import { findLeadingAlert, getAlertTone } from '@/domain/alerts';
 import { describeAlertTiming } from '@/domain/alertText';
 import { isColdWaterLikely } from '@/domain/coldWater';
 import type { SavedLocation } from '@/domain/location';
-import { formatDayAndTime } from '@/domain/timeText';
 import { selectAlertCheck, selectAlerts } from '@/store/selectors/alerts';
 import { selectForecastStatus, selectRatedForecast } from '@/store/selectors/forecast';
 import type { AppData, FailureKind } from '@/store/state';
@@ -30,10 +33,10 @@ export type NoticeKind = (typeof NOTICE_KINDS)[number];
 /** The text of each notice that applies. */
 type LaunchNotices = Partial<Record<NoticeKind, string | false>>;
 
-const LOAD_FAILURE_TEXT = "Couldn't load the forecast. Pull to retry";
+const LOAD_FAILURE_TEXT = `${FORECAST_STATUS_TITLES.failed}. Pull to retry`;
 
 const FAILURE_TEXTS: Record<FailureKind, string> = {
-  offline: 'Connect to load forecast',
+  offline: FORECAST_STATUS_TITLES.needsConnection,
   unavailable: LOAD_FAILURE_TEXT,
   unreadable: LOAD_FAILURE_TEXT,
   outsideCoverage: 'The weather service does not cover this spot',
@@ -49,10 +52,10 @@ function selectForecastNotices(state: AppData, location: SavedLocation): LaunchN
   const mayBeCold = !location.waterTemperature && isColdWaterLikely(days.map((day) => day.forecast));
   return {
     stale: staleSince !== null && describeStaleAge(staleSince, state.now),
-    offline: isOffline && `Offline – data from ${formatDayAndTime(fetchedAt, location.timeZone, state.now)}`,
-    limited: isLimited && 'Limited forecast',
-    waterUnchecked: isWaterUnchecked && 'The water was not checked',
-    waterPending: isWaterPending && CHECKING_WATER_TEXT,
+    offline: isOffline && describeOfflineData(fetchedAt, location.timeZone, state.now),
+    limited: isLimited && FORECAST_STATUS_TITLES.limited,
+    waterUnchecked: isWaterUnchecked && FORECAST_STATUS_TITLES.waterUnchecked,
+    waterPending: isWaterPending && FORECAST_STATUS_TITLES.waterPending,
     coldWater: mayBeCold && 'The water may be cold, and is not rated',
   };
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { FieldError } from '@/components/FieldError';
 import { layout } from '@/components/layout';
-import { FieldError } from '@/components/TextField';
 import {
   LIMIT_LEVELS,
   LIMIT_RANGES,

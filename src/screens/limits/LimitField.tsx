@@ -2,9 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { getKeyboardType } from '@/components/keyboardType';
 import { layout } from '@/components/layout';
 import { Stepper } from '@/components/Stepper';
-import { getKeyboardType, PlainInput } from '@/components/TextField';
+import { PlainInput } from '@/components/TextField';
 import {
   findSteppedLimit,
   getLimitText,

@@ -8,7 +8,6 @@ import { FormScreen } from '@/components/Screen';
 import { StackHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
-import { joinPhrases } from '@/domain/factorText';
 import { findPresetName, LIMIT_PRESETS, PRESET_NAMES } from '@/domain/limitPresets';
 import { areLimitsEqual, DEFAULT_LIMITS } from '@/domain/limits';
 import {
@@ -18,6 +17,7 @@ import {
   type LimitErrors,
   validateLimitsDraft,
 } from '@/domain/limitsDraft';
+import { joinPhrases } from '@/domain/text';
 import { useActions } from '@/hooks/useAppStore';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useLimits, useUnits } from '@/hooks/usePreferences';

@@ -5,10 +5,11 @@ import { AppText } from '@/components/AppText';
 import { layout } from '@/components/layout';
 import { describeRating, RatingIcon } from '@/components/RatingPill';
 import type { FactorKind } from '@/domain/factors';
-import { capitalize, describeFactor } from '@/domain/factorText';
+import { describeFactor } from '@/domain/factorText';
 import type { FeelsKind } from '@/domain/feelsLike';
 import { formatCompassPoint } from '@/domain/geo';
 import { findFactor, type RatedHour } from '@/domain/rateHour';
+import { capitalize } from '@/domain/text';
 import {
   formatDegrees,
   formatNumber,

@@ -13,7 +13,8 @@ import { useRatedForecast } from '@/hooks/useForecast';
 import { useActiveLocation } from '@/hooks/useLocations';
 import { useSessionLocationId } from '@/hooks/useSession';
 
-import { AlertBanner, AlertStatusLine } from './AlertSummary';
+import { AlertBanner } from './AlertBanner';
+import { AlertStatusLine } from './AlertStatusLine';
 import { ColdWaterPrompt } from './ColdWaterPrompt';
 import { ExtraFactors } from './ExtraFactors';
 import { FactorTiles } from './FactorTiles';

@@ -5,7 +5,11 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { ToneCard } from '@/components/Card';
 import { ALERT_CHECK_TITLES } from '@/components/forecast/alertCheckText';
-import { CHECKING_WATER_TEXT, describeStaleAge, STALE_ADVICE } from '@/components/forecast/ForecastNotices';
+import {
+  describeStaleAge,
+  FORECAST_STATUS_TITLES,
+  STALE_ADVICE,
+} from '@/components/forecast/forecastStatusText';
 import { layout } from '@/components/layout';
 import { NO_FORECAST_TEXT, RatingIcon } from '@/components/RatingPill';
 import { Touchable } from '@/components/Touchable';
@@ -48,7 +52,8 @@ export function RatingCard({ location, forecast, onPress }: RatingCardProps): Re
   const isCheckingAlerts = useAlertCheck(location).status === 'checking';
   const { isWaterPending } = useForecastStatus(location);
   const pendingText =
-    (isCheckingAlerts && ALERT_CHECK_TITLES.checking) || (isWaterPending && CHECKING_WATER_TEXT);
+    (isCheckingAlerts && ALERT_CHECK_TITLES.checking) ||
+    (isWaterPending && FORECAST_STATUS_TITLES.waterPending);
   const { staleSince } = forecast;
   const caption = useAppData((state) =>
     staleSince === null ? 'Right now' : describeStaleAge(staleSince, state.now),

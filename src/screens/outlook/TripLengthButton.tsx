@@ -9,7 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
 import { TripHoursCard } from '@/components/TripHoursCard';
 import { MAX_TRIP_HOURS, MIN_TRIP_HOURS } from '@/domain/preferences';
-import { formatCount } from '@/domain/timeText';
+import { formatCount } from '@/domain/text';
 import { useActions } from '@/hooks/useAppStore';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { usePreferences } from '@/hooks/usePreferences';

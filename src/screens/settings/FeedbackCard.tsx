@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
+import { FieldError } from '@/components/FieldError';
 import { layout } from '@/components/layout';
 import { LinkRow } from '@/components/ListRow';
-import { FieldError } from '@/components/TextField';
 import { useServices } from '@/hooks/useAppStore';
 import { SPACING } from '@/theme';
 

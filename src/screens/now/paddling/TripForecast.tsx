@@ -8,7 +8,7 @@ import { RATING_ICONS } from '@/components/RatingPill';
 import { getAlertTone } from '@/domain/alerts';
 import { describeAlertTiming } from '@/domain/alertText';
 import type { SavedLocation } from '@/domain/location';
-import { formatCount } from '@/domain/timeText';
+import { formatCount } from '@/domain/text';
 import type { TripSummary } from '@/domain/tripSummary';
 import { useAlerts } from '@/hooks/useAlerts';
 import { useNow } from '@/hooks/useNow';

@@ -1,0 +1,1 @@
+export const TAGLINE = 'Paddling weather, rated by your limits.';
