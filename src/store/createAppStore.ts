@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/Services';
 
-import { findPlace, takeFix } from './actions/fixActions';
+import { takeFix } from './actions/fixActions';
 import {
   handleBackground,
   handleForeground,
@@ -22,6 +22,7 @@ import { activateCurrentPosition } from './actions/positionActions';
 import { checkConditions, refreshAllLocations } from './actions/refreshActions';
 import { dismissWarnings, extendSession, startSession, stopSession } from './actions/sessionActions';
 import { dismissUnreadableRecords, setLimits, updatePreferences } from './actions/settingsActions';
+import { submitLaunch } from './actions/submitLaunch';
 import { createSerialRunner, createSharedRunner } from './asyncTools';
 import { type AppData, createInitialData } from './state';
 import { createPersistence } from './storage/persistence';
@@ -37,7 +38,6 @@ const ACTIONS = {
   dismissUnreadableRecords,
   dismissWarnings,
   extendSession,
-  findPlace,
   handleBackground,
   handleForeground,
   handleTick,
@@ -47,6 +47,7 @@ const ACTIONS = {
   setLimits,
   startSession,
   stopSession,
+  submitLaunch,
   takeFix,
   undoRemoveLaunch,
   updateLaunch,

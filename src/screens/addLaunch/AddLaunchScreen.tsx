@@ -8,14 +8,11 @@ import { StackHeader } from '@/components/ScreenHeader';
 import { SegmentedControl, type SegmentOption } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
-import type { Coordinates } from '@/domain/geo';
 import { getInputError } from '@/domain/inputResult';
 import { parseLaunchName } from '@/domain/launchDraft';
-import { formatPlaceName, isDuplicateLaunch, type Place } from '@/domain/location';
 import { useActions } from '@/hooks/useAppStore';
-import { useCoverageCheck } from '@/hooks/useCoverageCheck';
-import { useSavedLocations } from '@/hooks/useLocations';
 import type { StackScreenProps } from '@/navigation/routes';
+import type { LaunchRefusal } from '@/store/actions/submitLaunch';
 
 import { SpotFields } from './SpotFields';
 import { type LaunchSpot, type SpotMethod, useLaunchSpot } from './useLaunchSpot';
@@ -26,7 +23,7 @@ const METHOD_OPTIONS: SegmentOption<SpotMethod>[] = [
   { value: 'coordinates', label: 'Coordinates' },
 ];
 
-const REFUSAL_MESSAGES = {
+const REFUSAL_MESSAGES: Record<LaunchRefusal, string> = {
   outsideUs: 'The weather service has no forecast for this spot. It covers the US and its near-shore waters.',
   offline: 'This spot is far from any ZIP code, so Skeg needs a connection to find its time zone.',
   duplicate: 'You already saved this launch. To save it twice, give it another name.',
@@ -40,9 +37,7 @@ interface Refusal {
 }
 
 export function AddLaunchScreen({ navigation }: StackScreenProps<'AddLaunch'>): ReactElement {
-  const { addLaunch, findPlace } = useActions();
-  const isUncovered = useCoverageCheck();
-  const savedLocations = useSavedLocations();
+  const { submitLaunch } = useActions();
   const spot = useLaunchSpot();
   const [nameText, setNameText] = useState('');
   const [refusal, setRefusal] = useState<Refusal | null>(null);
@@ -51,28 +46,14 @@ export function AddLaunchScreen({ navigation }: StackScreenProps<'AddLaunch'>): 
   const { result } = spot;
   const name = parseLaunchName(nameText, '');
 
-  const saveLaunch = async (
-    point: Place | Coordinates,
-    typedName: string,
-  ): Promise<keyof typeof REFUSAL_MESSAGES | null> => {
-    const place = 'city' in point ? point : await findPlace(point);
-    if (typeof place === 'string') return place;
-    const launchName = typedName || formatPlaceName(place);
-    if (isDuplicateLaunch(savedLocations, place, launchName)) return 'duplicate';
-    if (await isUncovered(place)) return 'outsideUs';
-    // The paddler may have left while NWS was being asked.
-    if (!navigation.isFocused()) return null;
-    if (!(await addLaunch(place, { name: launchName }))) return 'limitReached';
-    setIsSaved(true);
-    return null;
-  };
-
   const handleSubmit = async (): Promise<void> => {
     if (!result.isValid) return setRefusal({ message: result.message, result });
     if (!name.isValid) return;
     setIsChecking(true);
-    const reason = await saveLaunch(result.value, name.value);
-    setRefusal(reason && { message: REFUSAL_MESSAGES[reason], result });
+    const outcome = await submitLaunch(result.value, name.value, () => !navigation.isFocused());
+    const isRefused = outcome !== 'added' && outcome !== 'canceled';
+    setRefusal(isRefused ? { message: REFUSAL_MESSAGES[outcome], result } : null);
+    if (outcome === 'added') setIsSaved(true);
     setIsChecking(false);
   };
 
