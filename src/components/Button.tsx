@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: 'primary' | 'outline' | 'danger';
+  variant?: 'primary' | 'outline';
   icon?: LucideIcon;
   /** 48 pt high instead of 56, for a button inside a card. */
   isSmall?: boolean;
@@ -30,11 +30,10 @@ export function Button({
   isBusy = false,
   style,
 }: ButtonProps): ReactElement {
-  const { accent, onAccent, surfaceRaised, secondaryText, tones } = usePalette();
+  const { accent, onAccent, surfaceRaised, secondaryText } = usePalette();
   const { color, ...containerColors } = {
     primary: { backgroundColor: accent, borderColor: accent, color: onAccent },
     outline: { backgroundColor: 'transparent', borderColor: accent, color: accent },
-    danger: { backgroundColor: tones.Avoid.fill, borderColor: tones.Avoid.fill, color: tones.Avoid.onFill },
     disabled: { backgroundColor: surfaceRaised, borderColor: surfaceRaised, color: secondaryText },
   }[isDisabled ? 'disabled' : variant];
 

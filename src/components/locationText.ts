@@ -1,6 +1,8 @@
 import { MAX_LOCATION_COUNT, type WaterType } from '@/domain/location';
 import type { PositionFailure } from '@/store/actions/positionActions';
 
+export const LOCATING_TEXT = 'Finding your location…';
+
 export const LOCATION_LIMIT_MESSAGE = `You can save up to ${MAX_LOCATION_COUNT} launches. Remove one to add another.`;
 
 export const POSITION_FAILURE_MESSAGES: Record<PositionFailure, string> = {

@@ -1,16 +1,16 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { layout } from '@/components/layout';
+import { LocatingIndicator } from '@/components/LocatingIndicator';
 import { PlacePreview } from '@/components/PlacePreview';
 import { PositionFailureNotice } from '@/components/PositionFailureNotice';
 import { TextField } from '@/components/TextField';
 import { COORDINATES_EXAMPLE } from '@/domain/coordinates/anglePair';
-import { usePalette } from '@/theme';
 
 import type { LaunchSpot, SpotMethod } from './useLaunchSpot';
 
@@ -21,17 +21,8 @@ const HINTS: Record<SpotMethod, string> = {
 };
 
 function PositionStatus({ spot }: { spot: LaunchSpot }): ReactElement | null {
-  const { accent } = usePalette();
   if (typeof spot.fix !== 'string') return null;
-  if (spot.fix === 'locating')
-    return (
-      <View aria-live="polite" style={layout.row}>
-        <ActivityIndicator aria-hidden color={accent} />
-        <AppText isSecondary style={layout.fill}>
-          Finding your location…
-        </AppText>
-      </View>
-    );
+  if (spot.fix === 'locating') return <LocatingIndicator />;
   return (
     <>
       <PositionFailureNotice failure={spot.fix} />

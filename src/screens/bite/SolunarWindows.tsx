@@ -63,7 +63,7 @@ function WindowRow({ window, date, forecast, timeZone }: WindowRowProps): ReactE
   const timing = useAppData((state) => describeTiming(window, slots, state.now));
   const intervalRating = rateInterval(slots, window);
   const worstSlot = slots.find((slot) => slot.rated?.rating === intervalRating.worstRating);
-  const isStale = forecast.staleSince !== null;
+  const { isStale } = forecast;
   const isMajor = window.kind === 'major';
   const timeText = formatWindow(window, date, timeZone);
   const eventText = `${capitalize(window.kind)} · ${EVENT_NAMES[window.event]}`;

@@ -32,14 +32,13 @@ function DayRatingIcon({ day, isStale }: { day: RatedDay; isStale: boolean }): R
 export function DayScreen({ navigation, route }: StackScreenProps<'Day'>): ReactElement | null {
   const { refreshActiveLocation } = useActions();
   const location = useActiveLocation();
-  const { days, hasForecast, staleSince, currentHourStart } = useRatedForecast(location);
+  const { days, hasForecast, isStale, currentHourStart } = useRatedForecast(location);
   // At midnight the day on screen leaves the outlook, and today takes its place.
   const day = days.find(({ forecast }) => forecast.date === route.params.date) ?? days[0];
   if (!day) return null;
 
   const { date } = day.forecast;
   const { timeZone } = location;
-  const isStale = staleSince !== null;
   const dayProps = { day, timeZone, currentHourStart, isStale };
   const header = (
     <StackHeader title={formatLongDate(date)} subtitle={describeSunEvents(day.forecast, timeZone)} />

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
-import { layout } from '@/components/layout';
+import { LocatingIndicator } from '@/components/LocatingIndicator';
 import { BackButton } from '@/components/ScreenHeader';
 import { UnreadableRecordsNotice } from '@/components/StorageNotices';
 import { useAppData } from '@/hooks/useAppStore';
 import type { StackScreenProps } from '@/navigation/routes';
 import type { PositionState } from '@/store/state';
-import { SPACING, usePalette } from '@/theme';
+import { SPACING } from '@/theme';
 
 import { DawnScene } from './DawnScene';
 import { ZipForm } from './ZipForm';
@@ -31,7 +31,6 @@ export function ZipEntryScreen({
   navigation,
   route,
 }: StackScreenProps<'FirstLocation' | 'ZipEntry'>): ReactElement {
-  const palette = usePalette();
   const insets = useSafeAreaInsets();
   const status = useAppData((state) => state.position.status);
   const isAwaitingFix = useAppData((state) => state.isAwaitingFix);
@@ -61,10 +60,7 @@ export function ZipEntryScreen({
         </View>
         <UnreadableRecordsNotice />
         {isAwaitingFirstFix ? (
-          <View aria-live="polite" style={layout.row}>
-            <ActivityIndicator aria-hidden color={palette.accent} />
-            <AppText isSecondary>Finding your location…</AppText>
-          </View>
+          <LocatingIndicator />
         ) : (
           // On first launch, the navigator moves on by itself once there is a location.
           <ZipForm onDone={() => !isFirstLaunch && navigation.popTo('Tabs', { screen: 'Now' })} />

@@ -23,10 +23,9 @@ import { HourSummaryCard } from './HourSummaryCard';
 export function HourDetailScreen({ navigation, route }: StackScreenProps<'HourDetail'>): ReactElement {
   const { time } = route.params;
   const location = useActiveLocation();
-  const { slots, staleSince, currentHourStart } = useRatedForecast(location);
+  const { slots, isStale, currentHourStart } = useRatedForecast(location);
   const { timeZone } = location;
   const hour = slots.find((slot) => slot.time === time)?.rated;
-  const isStale = staleSince !== null;
 
   const buildStepProps = (targetTime: number): { isDisabled: boolean; onPress: () => void } => ({
     isDisabled: !slots.some((slot) => slot.time === targetTime),

@@ -52,7 +52,7 @@ export function LaunchCard({
 }: LaunchCardProps): ReactElement {
   const palette = usePalette();
   const isCompact = useIsCompact();
-  const { upcomingSlots, hasForecast, staleSince } = useRatedForecast(location);
+  const { upcomingSlots, hasForecast, isStale } = useRatedForecast(location);
   const isLoading = useForecastStatus(location).isLoading;
   const noticeTexts = useAppData(useShallow((state) => selectLaunchNotices(state, location)));
   const notices = NOTICE_KINDS.flatMap((kind) =>
@@ -60,7 +60,6 @@ export function LaunchCard({
   );
   const subtitle = describeLaunch(location, useWaterType(location), useUnits());
   const rating = upcomingSlots[0]?.rated?.rating ?? null;
-  const isStale = staleSince !== null;
   const summary = [
     `${location.name}: ${isLoading ? FORECAST_STATUS_TITLES.loading : describeRating(rating, isStale)}`,
     hasForecast && describeRatingChanges(upcomingSlots, location.timeZone),

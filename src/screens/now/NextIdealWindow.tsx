@@ -37,7 +37,7 @@ export function NextIdealWindow({ forecast, timeZone }: NextIdealWindowProps): R
   const parts = [
     `${dayText} ${formatInterval(interval, timeZone)}`,
     interval.isTentative && 'tentative',
-    forecast.staleSince !== null && 'stale',
+    forecast.isStale && 'stale',
   ];
   return (
     <ListCard>

@@ -37,7 +37,7 @@ export function NowScreen(): ReactElement {
   const isPaddling = useSessionLocationId() !== null;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const isStale = forecast.staleSince !== null;
+  const { isStale } = forecast;
   const currentHour = forecast.upcomingSlots[0]?.rated ?? null;
   const openAlerts = (): void => navigation.navigate('Alerts');
   const openCurrentHour = (): void => navigation.navigate('HourDetail', { time: forecast.currentHourStart });

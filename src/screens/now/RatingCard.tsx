@@ -27,7 +27,7 @@ import { getTone, RADIUS, SPACING, usePalette } from '@/theme';
 import { RATING_WATER_HEIGHT, RatingWater } from './RatingWater';
 
 function buildSentence(
-  { upcomingSlots, staleSince }: RatedForecast,
+  { upcomingSlots, isStale }: RatedForecast,
   isPaddlingHere: boolean,
   options: SentenceOptions,
 ): string {
@@ -35,7 +35,7 @@ function buildSentence(
   if (!hour) return 'The weather service has no forecast for this hour.';
   if (hour.rating === 'Avoid' && isPaddlingHere)
     return `${describeLimitingCauses(hour, options)} Head for shore.`;
-  if (staleSince === null) return buildNowSentence(hour, upcomingSlots.slice(1), options);
+  if (!isStale) return buildNowSentence(hour, upcomingSlots.slice(1), options);
   return hour.rating === 'Ideal' ? STALE_ADVICE : `${describeLimitingCauses(hour, options)} ${STALE_ADVICE}`;
 }
 
@@ -54,14 +54,14 @@ export function RatingCard({ location, forecast, onPress }: RatingCardProps): Re
   const pendingText =
     (isCheckingAlerts && ALERT_CHECK_TITLES.checking) ||
     (isWaterPending && FORECAST_STATUS_TITLES.waterPending);
-  const { staleSince } = forecast;
+  const { isStale, staleSince } = forecast;
   const caption = useAppData((state) =>
     staleSince === null ? 'Right now' : describeStaleAge(staleSince, state.now),
   );
 
   const hour = forecast.upcomingSlots[0]?.rated;
   const rating = hour?.rating ?? null;
-  const tone = getTone(rating, staleSince !== null);
+  const tone = getTone(rating, isStale);
   const { onGradient: color, gradientEnd } = usePalette().tones[tone];
   const sentence = buildSentence(forecast, isPaddlingHere, { limits, units, timeZone: location.timeZone });
   const { tempF = null, conditions } = hour?.forecast ?? {};

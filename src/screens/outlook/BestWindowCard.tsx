@@ -56,13 +56,13 @@ interface BestWindowCardProps {
 }
 
 export function BestWindowCard({ forecast, timeZone, onOpenDay }: BestWindowCardProps): ReactElement {
-  const { slots, currentHourStart, staleSince } = forecast;
+  const { slots, currentHourStart, isStale } = forecast;
   const { tripHours, units } = usePreferences();
   const interval = useRecommendedInterval(slots);
   const isCompact = useIsCompact();
-  const tone = getTone(interval?.rating ?? null, staleSince !== null);
+  const tone = getTone(interval?.rating ?? null, isStale);
   const color = usePalette().tones[tone].onGradient;
-  const caption = staleSince === null ? 'Best window' : 'Best window · Stale';
+  const caption = isStale ? 'Best window · Stale' : 'Best window';
   const textStyle = !isCompact && layout.fill;
 
   const renderText = (): ReactElement => {

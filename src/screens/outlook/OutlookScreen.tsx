@@ -41,7 +41,7 @@ export function OutlookScreen(): ReactElement {
               day={day}
               timeZone={location.timeZone}
               currentHourStart={forecast.currentHourStart}
-              isStale={forecast.staleSince !== null}
+              isStale={forecast.isStale}
               onPress={() => openDay(day.forecast.date)}
             />
           ))}

@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ListCard, SectionCaption } from '@/components/Card';
 import { LinkRow } from '@/components/ListRow';
+import { LOCATING_TEXT } from '@/components/locationText';
 import { PositionFailureNotice } from '@/components/PositionFailureNotice';
 import { useActions } from '@/hooks/useAppStore';
 import { useActiveLocation, useSavedLocations } from '@/hooks/useLocations';
@@ -38,7 +39,7 @@ export function LocationSection(): ReactElement {
         <LinkRow
           icon={LocateFixed}
           title="Use current location"
-          detail={isLocating ? 'Finding your location…' : positionDetail}
+          detail={isLocating ? LOCATING_TEXT : positionDetail}
           isBusy={isLocating}
           onPress={handleLocate}
         />

@@ -27,7 +27,9 @@ export interface RatedForecast {
   currentHourStart: Instant;
   /** Some hour from the current one on has a forecast. */
   hasForecast: boolean;
-  /** Set when ratings must be shown grey and marked stale. */
+  /** Ratings must be shown grey and marked stale. */
+  isStale: boolean;
+  /** The time from which a stale forecast's age is counted; `null` unless `isStale`. */
   staleSince: Instant | null;
 }
 
@@ -91,13 +93,15 @@ export const selectRatedForecast = memoizeByLocation(
       (day) => rateDay(day, state.limits, context, state.now),
     );
     const slots = days.flatMap((day) => day.slots);
+    const staleSince = selectStaleSince(state, location);
     return {
       days,
       slots,
       upcomingSlots: slots.filter((slot) => slot.time >= currentHourStart).slice(0, UPCOMING_HOUR_COUNT),
       currentHourStart,
       hasForecast: days.some((day) => day.summary.ratedHourCount > 0),
-      staleSince: selectStaleSince(state, location),
+      isStale: staleSince !== null,
+      staleSince,
     };
   },
 );

@@ -74,7 +74,7 @@ export function PaddlingSheet({ location, onClose }: PaddlingSheetProps): ReactE
   const timing = getSessionTiming(options, days, now);
   const end = getSessionEnd(timing);
   const isAfterSunset = hasSunsetPassed(days, now);
-  const isStale = forecast.staleSince !== null;
+  const { isStale } = forecast;
   const trip = summarizeTrip(listSlotsWithin(forecast.slots, { start: now, end: end.time }), timeZone);
   const startWarning = getStartWarning(trip, isStale) ?? (hasMoved ? buildMovedWarning(location) : null);
   const noSunsetText = isAfterSunset ? 'Off for this paddle' : 'No sunset this week';

@@ -56,9 +56,8 @@ function Countdown({ session, location }: CountdownProps): ReactElement {
 /** Keeps the session's own rating in view while Now shows another launch. */
 function WatchedLaunchLink({ location }: { location: SavedLocation }): ReactElement {
   const { activateLocation } = useActions();
-  const { upcomingSlots, staleSince } = useRatedForecast(location);
+  const { upcomingSlots, isStale } = useRatedForecast(location);
   const rating = upcomingSlots[0]?.rated?.rating ?? null;
-  const isStale = staleSince !== null;
   return (
     <Banner
       tone={getTone(rating, isStale)}
