@@ -82,7 +82,7 @@ export function NotificationPanel({
   const pending = notifications.listPending();
   const handleTap = (target: NotificationTarget): void => {
     onClose();
-    notifications.tap(target);
+    notifications.tapNotification(target);
   };
   return (
     <Panel title="Notifications" onClose={onClose}>

@@ -10,7 +10,7 @@ import type { NwsHandler } from '@test/fakes/nws/protocol';
 import { createRecordingHandler } from '@test/fakes/nws/recordings';
 import { listScenarios } from '@test/fakes/scenarios';
 
-import { type AppPage, launchBrowser, openApp, type PageOptions, press } from './browser';
+import { type AppPage, launchBrowser, openApp, type PageOptions, pressControl } from './browser';
 import { type DevServer, startDevServer } from './devServer';
 
 const RATING_CARD = /^(Right now|Stale · .*): /;
@@ -47,8 +47,8 @@ function waitForText(page: Page, text: string | RegExp): Promise<void> {
 }
 
 /** Resolves once the previous scenario has left the screen. */
-async function selectScenario(page: Page, name: string): Promise<void> {
-  await press(page, /choose a scenario$/);
+async function switchScenario(page: Page, name: string): Promise<void> {
+  await pressControl(page, /choose a scenario$/);
   const menuRow = page.getByRole('dialog').getByText(name, { exact: true });
   await menuRow.click();
   await menuRow.waitFor({ state: 'detached' });
@@ -65,11 +65,11 @@ async function listStripRatings(page: Page): Promise<(string | undefined)[]> {
 
 it('goes from first launch to a rated Now and Hour Detail', () =>
   runInApp({ scenario: 'first-launch' }, async (page) => {
-    await press(page, 'Continue');
+    await pressControl(page, 'Continue');
     assert.match(await readLabel(page.getByRole('button', { name: RATING_CARD })), /^Right now: Ideal/);
     assert.deepEqual(new Set(await listStripRatings(page)), new Set(['Ideal', 'Caution', 'Avoid']));
 
-    await press(page, /^3\sPM: Avoid/);
+    await pressControl(page, /^3\sPM: Avoid/);
 
     await page.getByLabel(/^Wind.*16\smph: Avoid/).waitFor();
   }));
@@ -78,23 +78,23 @@ it('switches scenario from the menu', () =>
   runInApp({ scenario: 'sample' }, async (page) => {
     await page.getByRole('button', { name: /^Right now: Ideal/ }).waitFor();
 
-    await selectScenario(page, 'avoid');
+    await switchScenario(page, 'avoid');
 
     await page.getByRole('button', { name: /^Right now: Avoid/ }).waitFor();
   }));
 
 it("lists a paddling session's notifications in the dev panel", () =>
   runInApp({ scenario: 'caution' }, async (page) => {
-    await press(page, 'Start paddling');
-    await press(page, 'Start');
-    await press(page, 'Start anyway');
-    await press(page, /^Notifications: 0 sent · [1-9] scheduled/);
+    await pressControl(page, 'Start paddling');
+    await pressControl(page, 'Start');
+    await pressControl(page, 'Start anyway');
+    await pressControl(page, /^Notifications: 0 sent · [1-9] scheduled/);
     await waitForText(page, /^Avoid from 11\sAM/);
-    await press(page, 'Close');
+    await pressControl(page, 'Close');
 
-    await press(page, 'Stop');
+    await pressControl(page, 'Stop');
 
-    await press(page, 'Notifications: 1 sent · 0 scheduled');
+    await pressControl(page, 'Notifications: 1 sent · 0 scheduled');
     await waitForText(page, 'You stopped it. Skeg is no longer watching conditions.');
   }));
 
@@ -110,7 +110,7 @@ describe('the dev menu', () => {
 
   for (const { name } of listScenarios().filter((scenario) => scenario.name !== 'crash')) {
     it(`opens ${name} with no page error`, async () => {
-      await selectScenario(app.page, name);
+      await switchScenario(app.page, name);
       await waitForText(app.page, SETTLED_SCREEN);
 
       assert.deepEqual(app.errors.splice(0), []);
@@ -118,7 +118,7 @@ describe('the dev menu', () => {
   }
 
   it('opens crash on the error screen, with no error but its own', async () => {
-    await selectScenario(app.page, 'crash');
+    await switchScenario(app.page, 'crash');
     await waitForText(app.page, 'Something went wrong');
 
     assert.deepEqual(
@@ -148,11 +148,11 @@ if (contractDataDirectory) {
     function runOnRecordedNow(act: (page: Page) => Promise<void>): Promise<void> {
       const directory = path.resolve(contractDataDirectory, 'nws/recordings');
       const handleRequest = createRecordingHandler({ directory, stem: 'box-2026-07-15', alertFeed: 'empty' });
-      const prepare = (page: Page): Promise<void> => interceptNws(page, handleRequest);
-      return runInApp({ scenario: 'live', time: '2026-07-15T19:45Z', prepare }, async (page) => {
-        await press(page, 'Continue');
+      const preparePage = (page: Page): Promise<void> => interceptNws(page, handleRequest);
+      return runInApp({ scenario: 'live', time: '2026-07-15T19:45Z', preparePage }, async (page) => {
+        await pressControl(page, 'Continue');
         await page.getByLabel('ZIP code').fill('02766');
-        await press(page, 'See the forecast');
+        await pressControl(page, 'See the forecast');
         await waitForText(page, 'No active alerts for this area');
         await act(page);
       });
@@ -176,7 +176,7 @@ if (contractDataDirectory) {
 
     it('agrees in Hour Detail', () =>
       runOnRecordedNow(async (page) => {
-        await press(page, RATING_CARD);
+        await pressControl(page, RATING_CARD);
 
         await page.getByLabel(/^Gusts 22\smph: Avoid/).waitFor();
       }));

@@ -15,7 +15,7 @@ export interface PageOptions {
   colorScheme?: 'light' | 'dark';
   viewport?: { width: number; height: number };
   /** Adds routes before the app loads. */
-  prepare?: (page: Page) => Promise<void>;
+  preparePage?: (page: Page) => Promise<void>;
 }
 
 export interface AppPage {
@@ -63,13 +63,13 @@ export async function openApp(browser: Browser, origin: string, options: PageOpt
       return route.abort();
     },
   );
-  await options.prepare?.(page);
+  await options.preparePage?.(page);
   await page.clock.install({ time });
   await page.goto(`${origin}/?scenario=${scenario}`, { timeout: LOAD_TIMEOUT_MS });
   return { page, errors };
 }
 
-export function press(
+export function pressControl(
   page: Page,
   name: string | RegExp,
   role: 'button' | 'tab' | 'radio' | 'switch' = 'button',

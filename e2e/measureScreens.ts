@@ -31,14 +31,14 @@ async function measureRun(page: Page): Promise<Timings> {
     );
     return durations.reduce((sum, { value }) => sum + value * 1000, 0);
   };
-  const measure = async (name: string, act: () => Promise<void>, stepCount = 1): Promise<void> => {
+  const measureAction = async (name: string, act: () => Promise<void>, stepCount = 1): Promise<void> => {
     const startMs = await readBusyMs();
     await act();
     timings[name] = ((await readBusyMs()) - startMs) / stepCount;
   };
   const getButton = (name: string | RegExp): Locator => page.getByRole('button', { name, exact: true });
   const measureClick = async (name: string, locator: Locator): Promise<void> =>
-    measure(name, await prepareClick(locator));
+    measureAction(name, await prepareClick(locator));
   const measureScreen = async (name: string, locator: Locator): Promise<void> => {
     await measureClick(name, locator);
     await getButton('Back').click();
@@ -61,7 +61,7 @@ async function measureRun(page: Page): Promise<Timings> {
   await measureClick('Day view', getButton(/^Saturday/));
   await page.mouse.move(80, 560);
   await page.mouse.down();
-  await measure(
+  await measureAction(
     'Chart drag, each step',
     () => page.mouse.move(340, 560, { steps: DRAG_STEP_COUNT }),
     DRAG_STEP_COUNT,

@@ -71,7 +71,7 @@ function correctPoint(row: ZipRow): ZipRow {
   return point ? { ...row, lat: point.latitude, lon: point.longitude } : row;
 }
 
-function tidyCityName(city: string): string {
+function normalizeCityName(city: string): string {
   return (
     CITY_NAME_CORRECTIONS[city] ??
     city
@@ -84,7 +84,7 @@ function buildPlace(row: ZipRow): ZipPlace {
   const [timeZone] = findTimeZones(row.lat, row.lon);
   if (!timeZone || timeZone.startsWith('Etc/'))
     throw new Error(`ZIP ${row.zip} at ${row.lat},${row.lon} has no land time zone`);
-  return { ...row, city: tidyCityName(row.city), timeZone };
+  return { ...row, city: normalizeCityName(row.city), timeZone };
 }
 
 const places = [...readStateRows(), ...readTerritoryRows()].map(correctPoint).map(buildPlace);

@@ -16,7 +16,7 @@ import appConfig from '../app.config';
 const USAGE = 'Usage: npm run record -- <zip> [--output <directory>] [--origin <URL of an NWS server>]';
 const USER_AGENT = `Skeg-recorder/${appConfig.version} (${appConfig.extra?.feedbackAddress})`;
 
-function findPlace(text: string): ZipPlace {
+function findZipPlace(text: string): ZipPlace {
   const zip = parseZipInput(text);
   if (!zip.isValid) throw new Error(`"${text}" is not a ZIP code. ${zip.message}`);
   const place = bundledZipResolver.findByZip(zip.value);
@@ -35,7 +35,7 @@ async function recordZip(): Promise<void> {
   const [zipText] = positionals;
   if (zipText === undefined || positionals.length > 1) throw new Error(USAGE);
   if (!URL.canParse(values.origin)) throw new Error(`--origin "${values.origin}" is not a URL`);
-  const place = findPlace(zipText);
+  const place = findZipPlace(zipText);
 
   const { directory } = await recordLocation(place, resolveArgumentPath(values.output), {
     userAgent: USER_AGENT,

@@ -3,10 +3,10 @@ import { selectCurrentPressure, selectRatedForecast } from '@/store/selectors/fo
 import { PLACES } from '@test/fakes/FakeZipResolver';
 import { createAxiosAdapter } from '@test/fakes/nws/axiosAdapter';
 import { createRecordingHandler } from '@test/fakes/nws/recordings';
-import { configureShore } from '@test/faults/shoreWorld';
+import { configureShore } from '@test/faults/shoreEnvironment';
 import { setUpTemporaryDirectory } from '@test/support/runScript';
-import { addLaunch, selectActive } from '@test/support/storeTools';
-import { createTestStore, settle } from '@test/support/testWorld';
+import { addLaunchAndWait, selectActive } from '@test/support/storeTools';
+import { advanceUntilSettled, createTestStore } from '@test/support/testEnvironment';
 
 import { recordLocation } from './recording';
 
@@ -14,7 +14,7 @@ const getDirectory = setUpTemporaryDirectory();
 
 async function loadLaunch(place, configure) {
   const { services, store } = await createTestStore({ configure, seed: null });
-  await addLaunch(store, place);
+  await addLaunchAndWait(store, place);
   const view = {
     slots: selectActive(store, selectRatedForecast).slots,
     alerts: selectActive(store, selectAlerts),
@@ -32,7 +32,7 @@ it.each([
   const original = await loadLaunch(place, configureShore);
   const adapter = createAxiosAdapter(original.nws.handleRequest);
   const handleRequest = createRecordingHandler(
-    await settle(recordLocation(place, getDirectory(), { userAgent: null, adapter })),
+    await advanceUntilSettled(recordLocation(place, getDirectory(), { userAgent: null, adapter })),
   );
 
   const replay = await loadLaunch(place, ({ nws }) => (nws.intercept = ({ url }) => handleRequest(url)));

@@ -10,7 +10,7 @@ import appConfig from '../app.config';
 import { createAxiosAdapter } from './fakes/nws/axiosAdapter';
 import { seedSession } from './fakes/scenarios/alertScenarios';
 import { buildTornadoWarning } from './support/sampleAlerts';
-import { createWorld, settle } from './support/testWorld';
+import { advanceUntilSettled, createTestEnvironment } from './support/testEnvironment';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -32,7 +32,7 @@ jest.mock('@/api/nwsTransport', () => {
 
 // Loads index.ts as the OS does for a background task: on the storage of an earlier run, with nothing rendered.
 beforeAll(async () => {
-  const { nws, storage, notifications } = await createWorld({ seed: seedSession });
+  const { nws, storage, notifications } = await createTestEnvironment({ seed: seedSession });
   await AsyncStorage.multiSet([...storage.items]);
   jest
     .mocked(getAllScheduledNotificationsAsync)
@@ -61,7 +61,7 @@ it('names the app, its version and a contact to NWS', () => {
 it('checks conditions, notifies and saves from a cold background start with no UI', async () => {
   const [, runTask] = jest.mocked(defineTask).mock.lastCall!;
 
-  expect(await settle(runTask())).toBe(BackgroundTaskResult.Success);
+  expect(await advanceUntilSettled(runTask())).toBe(BackgroundTaskResult.Success);
 
   expect(jest.mocked(scheduleNotificationAsync).mock.calls[0]![0].content.title).toBe('Tornado Warning');
   expect(await AsyncStorage.getItem('skeg/notifiedEvents')).toContain('KLWX.TO.W.0001');

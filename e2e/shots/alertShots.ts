@@ -1,10 +1,10 @@
 import type { Page } from 'playwright-core';
 
-import { press } from '../browser';
+import { pressControl } from '../browser';
 import type { Shot } from './Shot';
 
 async function pressInOrder(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await press(page, name);
+  for (const name of names) await pressControl(page, name);
 }
 
 const ALERT_BANNER = /^\d (Extreme|Severe)/;
@@ -19,7 +19,7 @@ export const ALERT_SHOTS: Shot[] = [
   {
     name: 'alerts-five',
     scenario: 'five-alerts',
-    act: (page) => press(page, ALERT_BANNER),
+    act: (page) => pressControl(page, ALERT_BANNER),
     readyText: 'Extreme · 1',
   },
   {
@@ -31,32 +31,32 @@ export const ALERT_SHOTS: Shot[] = [
   {
     name: 'alerts-none',
     scenario: 'sample',
-    act: (page) => press(page, 'No active alerts for this area'),
+    act: (page) => pressControl(page, 'No active alerts for this area'),
     readyText: 'keep an eye',
   },
   {
     name: 'alerts-failed',
     scenario: 'alerts-failed',
-    act: (page) => press(page, /^Couldn't check alerts/),
+    act: (page) => pressControl(page, /^Couldn't check alerts/),
     readyText: 'Try again',
   },
   {
     name: 'alerts-incomplete',
     scenario: 'alerts-incomplete',
-    act: (page) => press(page, ALERT_BANNER),
+    act: (page) => pressControl(page, ALERT_BANNER),
     readyText: 'Severe · 1',
   },
   {
     name: 'paddling-sheet',
     scenario: 'sample',
-    act: (page) => press(page, 'Start paddling'),
+    act: (page) => pressControl(page, 'Start paddling'),
     readyText: 'Time on the water',
   },
   {
     name: 'paddling-sheet-night',
     scenario: 'alerts',
     time: '2027-05-29T01:41:00Z',
-    act: (page) => press(page, 'Start paddling'),
+    act: (page) => pressControl(page, 'Start paddling'),
     readyText: 'Sunset has already passed',
   },
   {
@@ -74,7 +74,7 @@ export const ALERT_SHOTS: Shot[] = [
       page
         .getByText('No active alerts')
         .waitFor()
-        .then(() => press(page, 'Refresh')),
+        .then(() => pressControl(page, 'Refresh')),
     readyText: 'Head for shore',
   },
 ];

@@ -1,10 +1,10 @@
 import type { Page } from 'playwright-core';
 
-import { press } from '../browser';
+import { pressControl } from '../browser';
 import type { Shot } from './Shot';
 
 function pressContinue(page: Page): Promise<void> {
-  return press(page, 'Continue');
+  return pressControl(page, 'Continue');
 }
 
 async function typeZip(page: Page, zip: string): Promise<void> {

@@ -1,21 +1,21 @@
 import type { Page } from 'playwright-core';
 
-import { press } from '../browser';
+import { pressControl } from '../browser';
 import { scrollToEnd, type Shot } from './Shot';
 
 function openLaunches(page: Page): Promise<void> {
-  return press(page, /Change launch$/);
+  return pressControl(page, /Change launch$/);
 }
 
 async function openMenu(page: Page, launchName: string): Promise<void> {
   await openLaunches(page);
-  await press(page, `Edit or remove ${launchName}`);
+  await pressControl(page, `Edit or remove ${launchName}`);
 }
 
 async function openAddLaunch(page: Page, method: string): Promise<void> {
   await openLaunches(page);
-  await press(page, 'Add a launch');
-  await press(page, method, 'radio');
+  await pressControl(page, 'Add a launch');
+  await pressControl(page, method, 'radio');
 }
 
 async function typeCoordinates(page: Page, text: string): Promise<void> {
@@ -24,7 +24,7 @@ async function typeCoordinates(page: Page, text: string): Promise<void> {
 }
 
 function openEditor(page: Page): Promise<void> {
-  return press(page, /^Water temperature: /);
+  return pressControl(page, /^Water temperature: /);
 }
 
 export const LAUNCH_SHOTS: Shot[] = [
@@ -59,7 +59,7 @@ export const LAUNCH_SHOTS: Shot[] = [
   {
     name: 'launches-full',
     scenario: 'ten-launches',
-    act: (page) => openLaunches(page).then(() => press(page, 'Add a launch')),
+    act: (page) => openLaunches(page).then(() => pressControl(page, 'Add a launch')),
     readyText: 'You can save up to 10 launches',
   },
   {
@@ -71,7 +71,7 @@ export const LAUNCH_SHOTS: Shot[] = [
   {
     name: 'launches-undo',
     scenario: 'launches',
-    act: (page) => openMenu(page, 'Jug Bay').then(() => press(page, 'Remove launch')),
+    act: (page) => openMenu(page, 'Jug Bay').then(() => pressControl(page, 'Remove launch')),
     readyText: 'Undo',
   },
   {
@@ -101,7 +101,7 @@ export const LAUNCH_SHOTS: Shot[] = [
   {
     name: 'add-coordinates-error',
     scenario: 'sample',
-    act: (page) => typeCoordinates(page, '38.978, 76.492').then(() => press(page, 'Save launch')),
+    act: (page) => typeCoordinates(page, '38.978, 76.492').then(() => pressControl(page, 'Save launch')),
     readyText: 'needs a minus sign',
   },
   { name: 'editor', scenario: 'sample', act: openEditor, readyText: 'Dressed for immersion' },
@@ -123,7 +123,7 @@ export const LAUNCH_SHOTS: Shot[] = [
     scenario: 'offshore-wind',
     act: (page) =>
       openMenu(page, 'Annapolis, MD')
-        .then(() => press(page, 'Edit launch'))
+        .then(() => pressControl(page, 'Edit launch'))
         .then(() => scrollToEnd(page)),
     readyText: 'is offshore here',
   },

@@ -1,10 +1,10 @@
 import type { Page } from 'playwright-core';
 
-import { press } from '../browser';
+import { pressControl } from '../browser';
 import { scrollToEnd, type Shot } from './Shot';
 
 function openCurrentHour(page: Page): Promise<void> {
-  return press(page, /^(Right now|Stale · .*): /);
+  return pressControl(page, /^(Right now|Stale · .*): /);
 }
 
 export const NOW_SHOTS: Shot[] = [
@@ -32,7 +32,7 @@ export const NOW_SHOTS: Shot[] = [
   {
     name: 'hour-caution',
     scenario: 'sample',
-    act: (page) => press(page, /^2\sPM: /),
+    act: (page) => pressControl(page, /^2\sPM: /),
     readyText: 'Your limits: ',
   },
   { name: 'hour-alerts', scenario: 'paddling', act: openCurrentHour, readyText: 'Your limits: ' },
@@ -41,7 +41,7 @@ export const NOW_SHOTS: Shot[] = [
   {
     name: 'hour-no-forecast',
     scenario: 'incomplete',
-    act: (page) => press(page, /^12\sPM: /),
+    act: (page) => pressControl(page, /^12\sPM: /),
     readyText: "isn't rated",
   },
   { name: 'hour-stale', scenario: 'stale', act: openCurrentHour, readyText: 'Your limits: ' },

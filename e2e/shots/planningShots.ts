@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { press } from '../browser';
+import { pressControl } from '../browser';
 import { scrollToEnd, type Shot } from './Shot';
 
 type Step = (page: Page) => Promise<unknown>;
@@ -11,8 +11,8 @@ const DST_EVE = '2027-11-06T13:41:00Z';
 const FULL_MOON = '2027-06-18T13:41:00Z';
 const WAXING_CRESCENT = '2027-06-08T21:41:00Z';
 
-const openOutlook: Step = (page) => press(page, 'Outlook', 'tab');
-const openBite: Step = (page) => press(page, 'Bite', 'tab');
+const openOutlook: Step = (page) => pressControl(page, 'Outlook', 'tab');
+const openBite: Step = (page) => pressControl(page, 'Bite', 'tab');
 
 function runSteps(...steps: Step[]): Step {
   return async (page) => {
@@ -21,7 +21,7 @@ function runSteps(...steps: Step[]): Step {
 }
 
 function openDay(name: string): Step {
-  return runSteps(openOutlook, (page) => press(page, new RegExp(`^${name}: `)));
+  return runSteps(openOutlook, (page) => pressControl(page, new RegExp(`^${name}: `)));
 }
 
 /** Drags across the hourly bar, from its middle to `fraction` of its width. */
@@ -56,7 +56,7 @@ const OUTLOOK_SHOTS: Shot[] = [
   {
     name: 'outlook-trip-length',
     scenario: 'sample',
-    act: runSteps(openOutlook, (page) => press(page, /^Trip length/)),
+    act: runSteps(openOutlook, (page) => pressControl(page, /^Trip length/)),
     readyText: 'Time on the water',
   },
 ];
@@ -108,7 +108,7 @@ const BITE_SHOTS: Shot[] = [
   {
     name: 'bite-partial',
     scenario: 'short-forecast',
-    act: runSteps(openBite, (page) => press(page, /^Sunday/, 'radio')),
+    act: runSteps(openBite, (page) => pressControl(page, /^Sunday/, 'radio')),
     readyText: 'moon and light only',
   },
   { name: 'bite-polar-night', scenario: 'polar', time: POLAR_NIGHT, readyText: "Today's bite" },

@@ -1,15 +1,15 @@
 import type { Page } from 'playwright-core';
 
-import { press } from '../browser';
+import { pressControl } from '../browser';
 import { scrollToEnd, type Shot } from './Shot';
 
 function openSettings(page: Page): Promise<void> {
-  return press(page, 'Settings', 'tab');
+  return pressControl(page, 'Settings', 'tab');
 }
 
 async function openSetting(page: Page, name: string | RegExp): Promise<void> {
   await openSettings(page);
-  await press(page, name);
+  await pressControl(page, name);
 }
 
 async function typeLimit(page: Page, label: string, text: string): Promise<void> {
@@ -36,7 +36,7 @@ export const SETTINGS_SHOTS: Shot[] = [
     scenario: 'notifications-denied',
     async act(page) {
       await openSettings(page);
-      await press(page, 'Alerts only while paddling', 'switch');
+      await pressControl(page, 'Alerts only while paddling', 'switch');
       await scrollToEnd(page);
     },
     readyText: 'No notifications will be sent',
@@ -77,7 +77,7 @@ export const SETTINGS_SHOTS: Shot[] = [
   {
     name: 'limits-unsaved',
     scenario: 'sample',
-    act: (page) => typeLimit(page, 'Wind Caution, mph', '12').then(() => press(page, 'Back')),
+    act: (page) => typeLimit(page, 'Wind Caution, mph', '12').then(() => pressControl(page, 'Back')),
     readyText: 'Discard your changes?',
   },
 ];

@@ -3,7 +3,7 @@ import { DAY_MS } from '@/domain/time';
 import { PLACES } from '@test/fakes/FakeZipResolver';
 import { MARINE_ZONE_ID } from '@test/fakes/nws/alertBodies';
 import { buildProblemResponse } from '@test/fakes/nws/protocol';
-import { createWorld, settle, TEST_NOW } from '@test/support/testWorld';
+import { advanceUntilSettled, createTestEnvironment, TEST_NOW } from '@test/support/testEnvironment';
 
 import { detectWater } from './detectWater';
 
@@ -12,11 +12,11 @@ const MARINE_CELL = { gridUrl: 'https://api.weather.gov/gridpoints/MAR/1,2', mar
 let services;
 
 beforeEach(async () => {
-  services = await createWorld({ seed: null });
+  services = await createTestEnvironment({ seed: null });
 });
 
-function detect(place = PLACES.annapolis, cell = null) {
-  return settle(detectWater(services.nwsClient, place, cell, TEST_NOW));
+function detectWaterAt(place = PLACES.annapolis, cell = null) {
+  return advanceUntilSettled(detectWater(services.nwsClient, place, cell, TEST_NOW));
 }
 
 function isBeyondKm(distanceKm: number) {
@@ -38,7 +38,7 @@ describe('from land', () => {
   ])('stops at the %i km ring that has water, after %i probes', async (distanceKm, probeCount) => {
     services.nws.isMarine = isBeyondKm(distanceKm - 1);
 
-    const { marine } = await detect();
+    const { marine } = await detectWaterAt();
 
     expect(marine).toEqual({
       distanceKm,
@@ -55,18 +55,18 @@ describe('from land', () => {
       body: response.body.replace(MARINE_ZONE_ID, services.nws.requests.length % 2 ? 'ANZ540' : 'ANZ531'),
     });
 
-    expect((await detect()).marine.zoneIds).toEqual(['ANZ531', 'ANZ540']);
+    expect((await detectWaterAt()).marine.zoneIds).toEqual(['ANZ531', 'ANZ540']);
   });
 
   it('chooses the same marine cell whichever probe answers first', async () => {
     services.nws.isMarine = () => true;
-    const expected = (await detect()).marine.gridUrl;
+    const expected = (await detectWaterAt()).marine.gridUrl;
     services.nws.intercept = (_, response) => ({
       ...response,
       delayMs: (services.nws.requests.length % 2) * 500,
     });
 
-    expect((await detect()).marine.gridUrl).toBe(expected);
+    expect((await detectWaterAt()).marine.gridUrl).toBe(expected);
   });
 
   it('keeps two probes in flight', async () => {
@@ -77,23 +77,23 @@ describe('from land', () => {
       return { ...response, delayMs: 1000 };
     };
 
-    await detect();
+    await detectWaterAt();
 
     expect(sentAtMs).toEqual([0, 0, 1000, 1000, 2000, 2000, 3000, 3000]);
   });
 
   it('finds none, for 90 days, when every probe is on land', async () => {
-    expect(await detect()).toMatchObject({ marine: null, expiresAt: TEST_NOW + 90 * DAY_MS });
+    expect(await detectWaterAt()).toMatchObject({ marine: null, expiresAt: TEST_NOW + 90 * DAY_MS });
   });
 
   it('counts a 404 as a miss', async () => {
     services.nws.isCovered = () => false;
 
-    expect((await detect()).marine).toBeNull();
+    expect((await detectWaterAt()).marine).toBeNull();
   });
 
   it('sends no probe in a state with no marine zones', async () => {
-    expect((await detect(PLACES.boulder)).marine).toBeNull();
+    expect((await detectWaterAt(PLACES.boulder)).marine).toBeNull();
     expect(services.nws.requests).toEqual([]);
   });
 
@@ -101,27 +101,27 @@ describe('from land', () => {
     services.nws.isMarine = isBeyondKm(11);
     failFirstProbe(500);
 
-    await expect(detect()).rejects.toMatchObject({ status: 500 });
+    await expect(detectWaterAt()).rejects.toMatchObject({ status: 500 });
   });
 
   it('keeps water for one day when another probe of its ring got a 500', async () => {
     services.nws.isMarine = () => true;
     failFirstProbe(500);
 
-    expect(await detect()).toMatchObject({ marine: { distanceKm: 2 }, expiresAt: TEST_NOW + DAY_MS });
+    expect(await detectWaterAt()).toMatchObject({ marine: { distanceKm: 2 }, expiresAt: TEST_NOW + DAY_MS });
   });
 
   it('stops probing when NWS is overloaded', async () => {
     services.nws.failWith(buildProblemResponse(429));
 
-    await expect(detect()).rejects.toMatchObject({ status: 429 });
+    await expect(detectWaterAt()).rejects.toMatchObject({ status: 429 });
     expect(new Set(services.nws.requests.map(({ url }) => url.href)).size).toBe(2);
   });
 });
 
 describe('from water', () => {
   it("uses the location's own zone and cell", async () => {
-    const { marine } = await detect(PLACES.annapolis, MARINE_CELL);
+    const { marine } = await detectWaterAt(PLACES.annapolis, MARINE_CELL);
 
     expect(marine).toEqual({ distanceKm: 0, zoneIds: ['ANZ531'], gridUrl: MARINE_CELL.gridUrl });
   });
@@ -129,7 +129,7 @@ describe('from water', () => {
   it('finds a land point in the nearest ring that has one', async () => {
     services.nws.isMarine = (point) => !isBeyondKm(5)(point);
 
-    const { landPoint } = await detect(PLACES.annapolis, MARINE_CELL);
+    const { landPoint } = await detectWaterAt(PLACES.annapolis, MARINE_CELL);
 
     expect(getDistanceMi(PLACES.annapolis, landPoint) * KM_PER_MILE).toBeCloseTo(6, 0);
   });
@@ -137,6 +137,6 @@ describe('from water', () => {
   it('has no land point far offshore', async () => {
     services.nws.isMarine = () => true;
 
-    expect((await detect(PLACES.annapolis, MARINE_CELL)).landPoint).toBeNull();
+    expect((await detectWaterAt(PLACES.annapolis, MARINE_CELL)).landPoint).toBeNull();
   });
 });

@@ -18,35 +18,35 @@ describe('over HTTP', () => {
 
   afterEach(() => server.stop());
 
-  function request(pathOrUrl = '/alerts/active', options: Partial<NwsTransportOptions> = {}) {
+  function sendRequest(pathOrUrl = '/alerts/active', options: Partial<NwsTransportOptions> = {}) {
     const defaults = { userAgent: 'Skeg/1.2.3 (help@skeg.example)', origin: server.origin, retryDelayMs: 0 };
     return createNwsTransport({ ...defaults, ...options })(pathOrUrl);
   }
 
   it('resolves with the parsed body', async () => {
-    expect(await request()).toEqual(BODY);
+    expect(await sendRequest()).toEqual(BODY);
   });
 
   it('sends the User-Agent', async () => {
-    await request();
+    await sendRequest();
 
     expect(server.requests[0].headers['user-agent']).toBe('Skeg/1.2.3 (help@skeg.example)');
   });
 
   it('leaves the User-Agent to the platform when userAgent is null', async () => {
-    await request('/alerts/active', { userAgent: null });
+    await sendRequest('/alerts/active', { userAgent: null });
 
     expect(server.requests[0].headers['user-agent']).toMatch(/^axios\//);
   });
 
   it("bypasses the phone's HTTP cache", async () => {
-    await request();
+    await sendRequest();
 
     expect(server.requests[0].headers['cache-control']).toBe('no-cache');
   });
 
   it('asks for GeoJSON', async () => {
-    await request();
+    await sendRequest();
 
     expect(server.requests[0].headers.accept).toBe('application/geo+json');
   });
@@ -54,33 +54,33 @@ describe('over HTTP', () => {
   it.each([403, 429, 500, 503])('succeeds on the retry after status %i', async (status) => {
     replies = [buildProblemResponse(status)];
 
-    expect(await request()).toEqual(BODY);
+    expect(await sendRequest()).toEqual(BODY);
   });
 
   it('succeeds on the retry after a dropped connection', async () => {
     replies = ['dropped'];
 
-    expect(await request()).toEqual(BODY);
+    expect(await sendRequest()).toEqual(BODY);
   });
 
   it('retries only once', async () => {
     replies = [buildProblemResponse(503), buildProblemResponse(500)];
 
-    await expect(request()).rejects.toMatchObject({ kind: 'unavailable', status: 500 });
+    await expect(sendRequest()).rejects.toMatchObject({ kind: 'unavailable', status: 500 });
     expect(server.requests).toHaveLength(2);
   });
 
   it.each([400, 404])('does not retry status %i', async (status) => {
     replies = [buildProblemResponse(status)];
 
-    await expect(request()).rejects.toMatchObject({ kind: 'unavailable', status });
+    await expect(sendRequest()).rejects.toMatchObject({ kind: 'unavailable', status });
     expect(server.requests).toHaveLength(1);
   });
 
   it('rejects as offline when the server never answers', async () => {
     replies = ['timeout', 'timeout'];
 
-    await expect(request('/alerts/active', { timeoutMs: 50 })).rejects.toMatchObject({
+    await expect(sendRequest('/alerts/active', { timeoutMs: 50 })).rejects.toMatchObject({
       kind: 'offline',
       message: expect.stringContaining('timeout of 50ms'),
     });
@@ -89,19 +89,19 @@ describe('over HTTP', () => {
   it('follows a 301 with the same headers', async () => {
     replies = [{ ...buildProblemResponse(301), headers: { location: '/points/38.9898,-76.5501' } }];
 
-    await request('/points/38.98981,-76.55011');
+    await sendRequest('/points/38.98981,-76.55011');
 
     expect(server.requests[1]).toEqual({ ...server.requests[0], path: '/points/38.9898,-76.5501' });
   });
 
   it('follows a full URL on its own origin', async () => {
-    expect(await request(`${server.origin}/gridpoints/LWX/1,2`)).toEqual(BODY);
+    expect(await sendRequest(`${server.origin}/gridpoints/LWX/1,2`)).toEqual(BODY);
   });
 
   it('sends nothing to a URL on another origin', async () => {
     const otherServer = await startNwsServer(() => SUCCESS);
 
-    const error = await request(`${otherServer.origin}/gridpoints/LWX/1,2`).catch((reason) => reason);
+    const error = await sendRequest(`${otherServer.origin}/gridpoints/LWX/1,2`).catch((reason) => reason);
     await otherServer.stop();
 
     expect(error).toMatchObject({ kind: 'unreadable', message: expect.stringContaining('is not on') });
@@ -111,13 +111,13 @@ describe('over HTTP', () => {
   it('accepts a body of exactly 5 MB', async () => {
     replies = [{ status: 200, body: '{}'.padEnd(5_000_000) }];
 
-    expect(await request()).toEqual({});
+    expect(await sendRequest()).toEqual({});
   });
 
   it('refuses a body over 5 MB, although it is valid JSON', async () => {
     replies = [{ status: 200, body: '{}'.padEnd(5_000_001) }];
 
-    await expect(request()).rejects.toMatchObject({
+    await expect(sendRequest()).rejects.toMatchObject({
       kind: 'unreadable',
       message: expect.stringContaining('over 5 MB'),
     });
@@ -130,7 +130,7 @@ describe('over HTTP', () => {
   ])('rejects %s as unreadable', async (_, body) => {
     replies = [{ status: 200, body }];
 
-    await expect(request()).rejects.toMatchObject({ kind: 'unreadable' });
+    await expect(sendRequest()).rejects.toMatchObject({ kind: 'unreadable' });
   });
 });
 

@@ -22,13 +22,13 @@ function Counter() {
   );
 }
 
-function sendToIncrease(eventName: string) {
+function fireIncreaseEvent(eventName: string) {
   fireEvent(screen.getByRole('button', { name: 'Increase count' }), eventName);
 }
 
 /** In slices, so that React renders between repeats as it does on a phone. */
-async function waitTenths(tenthCount: number) {
-  for (let index = 0; index < tenthCount; index++) await advanceTime(100);
+async function advanceTimeInSteps(stepCount: number) {
+  for (let index = 0; index < stepCount; index++) await advanceTime(100);
 }
 
 function getCount(): number {
@@ -41,33 +41,33 @@ beforeEach(() => {
 });
 
 it('steps once for a tap', async () => {
-  sendToIncrease('press');
-  await waitTenths(10);
+  fireIncreaseEvent('press');
+  await advanceTimeInSteps(10);
 
   expect(getCount()).toBe(1);
 });
 
 it('repeats while held', async () => {
-  sendToIncrease('longPress');
-  await waitTenths(10);
+  fireIncreaseEvent('longPress');
+  await advanceTimeInSteps(10);
 
   expect(getCount()).toBeGreaterThan(5);
 });
 
 it('stops repeating on release', async () => {
-  sendToIncrease('longPress');
-  await waitTenths(5);
-  sendToIncrease('pressOut');
+  fireIncreaseEvent('longPress');
+  await advanceTimeInSteps(5);
+  fireIncreaseEvent('pressOut');
   const releasedCount = getCount();
 
-  await waitTenths(10);
+  await advanceTimeInSteps(10);
 
   expect(getCount()).toBe(releasedCount);
 });
 
 it('stops repeating at the end of the range', async () => {
-  sendToIncrease('longPress');
-  await waitTenths(40);
+  fireIncreaseEvent('longPress');
+  await advanceTimeInSteps(40);
 
   expect(getCount()).toBe(MAX_COUNT);
 });

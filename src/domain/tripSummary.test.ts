@@ -1,6 +1,6 @@
 import { selectRatedForecast } from '@/store/selectors/forecast';
 import { AVOID_STORM, CAUTION_WIND, setWeather, type WeatherByHour } from '@test/support/paddling';
-import { createTestStore, getActiveLocation } from '@test/support/testWorld';
+import { createTestStore, getActiveLocation } from '@test/support/testEnvironment';
 
 import { summarizeTrip } from './tripSummary';
 

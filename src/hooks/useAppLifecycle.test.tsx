@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { MINUTE_MS } from '@/domain/time';
 import { seedSession } from '@test/fakes/scenarios/alertScenarios';
 import { parseClockTime, setClock } from '@test/support/paddling';
-import { advanceTime, press, renderApp, setAppStatus } from '@test/support/renderApp';
+import { advanceTime, pressControl, renderApp, setAppStatus } from '@test/support/renderApp';
 
 async function renderDuringSession() {
   const app = await renderApp({ seed: seedSession });
@@ -54,22 +54,22 @@ describe('the foreground timer', () => {
 describe('keeping the screen awake', () => {
   it('lasts from Start to Stop', async () => {
     const { services } = await renderApp();
-    await press('Start paddling');
+    await pressControl('Start paddling');
     expect(services.device.isKeptAwake).toBe(false);
 
-    await press('Start');
+    await pressControl('Start');
     expect(services.device.isKeptAwake).toBe(true);
 
-    await press('Stop');
+    await pressControl('Stop');
     expect(services.device.isKeptAwake).toBe(false);
   });
 
   it('can be turned off in the sheet', async () => {
     const { services } = await renderApp();
-    await press('Start paddling');
+    await pressControl('Start paddling');
 
-    await press('Keep the screen on', 'switch');
-    await press('Start');
+    await pressControl('Keep the screen on', 'switch');
+    await pressControl('Start');
 
     expect(services.device.isKeptAwake).toBe(false);
   });

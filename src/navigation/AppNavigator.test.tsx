@@ -6,13 +6,20 @@ import type { FakeServices } from '@test/fakes/fakeServices';
 import { PLACES } from '@test/fakes/FakeZipResolver';
 import { seedSession } from '@test/fakes/scenarios/alertScenarios';
 import { AVOID_WIND, setClock, setWeather } from '@test/support/paddling';
-import { advanceTime, killApp, launchApp, press, pullToRefresh, renderApp } from '@test/support/renderApp';
+import {
+  advanceTime,
+  killApp,
+  launchApp,
+  pressControl,
+  pullToRefresh,
+  renderApp,
+} from '@test/support/renderApp';
 import { buildTornadoWarning } from '@test/support/sampleAlerts';
 
 const HOUR_DETAIL_TITLE = /^10\sAM, Friday/;
 
 async function tapLastNotification({ notifications }: FakeServices) {
-  await act(async () => notifications.tap(notifications.listDelivered().at(-1)!.target));
+  await act(async () => notifications.tapNotification(notifications.listDelivered().at(-1)!.target));
   await advanceTime();
 }
 
@@ -45,7 +52,7 @@ describe('a tap on a notification', () => {
 
   it('returns to Now for a notice', async () => {
     const { services } = await renderApp({ seed: seedSession });
-    await press(/^10\sAM: /);
+    await pressControl(/^10\sAM: /);
     setClock('12:15');
 
     await tapLastNotification(services);
@@ -80,7 +87,7 @@ describe('the warning bar', () => {
   it('stays on screen across navigation', async () => {
     await renderWithWorsening();
 
-    await press('No active alerts for this area');
+    await pressControl('No active alerts for this area');
 
     expect(screen.getByRole('button', { name: WARNING_LABEL })).toBeOnTheScreen();
   });
@@ -98,7 +105,7 @@ describe('the warning bar', () => {
   it('opens the screen that it is about, and closes', async () => {
     await renderWithWorsening();
 
-    await press(WARNING_LABEL);
+    await pressControl(WARNING_LABEL);
 
     expect(screen.getByRole('heading', { name: HOUR_DETAIL_TITLE })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: WARNING_LABEL })).not.toBeOnTheScreen();
@@ -109,7 +116,7 @@ describe('the warning bar', () => {
     setClock('12:11');
     await advanceTime(TICK_INTERVAL_MS);
 
-    await press('Dismiss 30 min left');
+    await pressControl('Dismiss 30 min left');
 
     expect(screen.queryByRole('button', { name: /^30 min left/ })).not.toBeOnTheScreen();
     expect(screen.getByRole('button', { name: WARNING_LABEL })).toBeOnTheScreen();

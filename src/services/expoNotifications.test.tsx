@@ -156,7 +156,7 @@ describe('taps', () => {
     return buildResponse(getLastRequest().content.data);
   }
 
-  function subscribe() {
+  function subscribeMockListener() {
     const listener = jest.fn();
     const unsubscribe = createExpoNotifications().subscribeToTaps(listener);
     const [emitResponse] = library.addNotificationResponseReceivedListener.mock.lastCall!;
@@ -164,7 +164,7 @@ describe('taps', () => {
   }
 
   it('reports the target of the tapped notification', async () => {
-    const { listener, emitResponse } = subscribe();
+    const { listener, emitResponse } = subscribeMockListener();
 
     emitResponse(await postAndBuildResponse());
 
@@ -174,14 +174,14 @@ describe('taps', () => {
   it('reports the tap that launched the app, and clears it', async () => {
     library.getLastNotificationResponse.mockReturnValue(await postAndBuildResponse());
 
-    const { listener } = subscribe();
+    const { listener } = subscribeMockListener();
 
     expect(listener.mock.calls).toEqual([[NOTIFICATION.target]]);
     expect(library.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
   });
 
   it('ignores a notification with no valid target', () => {
-    const { listener, emitResponse } = subscribe();
+    const { listener, emitResponse } = subscribeMockListener();
 
     emitResponse(buildResponse({ screen: 'Unknown' }));
 
@@ -189,7 +189,7 @@ describe('taps', () => {
   });
 
   it('removes its listener on unsubscribe', () => {
-    subscribe().unsubscribe();
+    subscribeMockListener().unsubscribe();
 
     expect(removeListener).toHaveBeenCalledTimes(1);
   });

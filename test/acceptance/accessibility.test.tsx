@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SIZES } from '@/theme';
 
-import { advanceTime, openTab, press, renderApp, RETRY_WAIT_MS } from '../support/renderApp';
+import { advanceTime, openTab, pressControl, renderApp, RETRY_WAIT_MS } from '../support/renderApp';
 
 const LAUNCH_NAME = /Change launch$/;
 const LAUNCH_MENU = 'Edit or remove Jug Bay';
@@ -62,7 +62,7 @@ it.each(SCREENS)(
     await renderApp({ scenario });
     await advanceTime(RETRY_WAIT_MS);
     if (tab) await openTab(tab);
-    for (const name of buttons) await press(name);
+    for (const name of buttons) await pressControl(name);
     if (requiredButton) screen.getByRole('button', { name: requiredButton });
 
     const controls = listControls();

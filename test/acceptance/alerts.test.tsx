@@ -3,8 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { HOUR_MS } from '@/domain/time';
 
 import { buildAlertFeature } from '../fakes/nws/alertBodies';
-import { advanceTime, killApp, launchApp, press, renderApp, RETRY_WAIT_MS } from '../support/renderApp';
-import { skipTime } from '../support/testWorld';
+import {
+  advanceTime,
+  killApp,
+  launchApp,
+  pressControl,
+  renderApp,
+  RETRY_WAIT_MS,
+} from '../support/renderApp';
+import { skipTime } from '../support/testEnvironment';
 
 function listGroupsAndEvents() {
   return screen
@@ -29,7 +36,7 @@ it('acceptance check 7: one Severe and two Minor alerts are grouped, and still l
       ];
     },
   });
-  await press(/^1 Severe, 2 Minor/);
+  await pressControl(/^1 Severe, 2 Minor/);
   expect(listGroupsAndEvents()).toEqual(expected);
 
   killApp();
@@ -37,7 +44,7 @@ it('acceptance check 7: one Severe and two Minor alerts are grouped, and still l
   services.nws.failWith('dropped');
   await launchApp(services);
   await advanceTime(RETRY_WAIT_MS);
-  await press(/^1 Severe, 2 Minor/);
+  await pressControl(/^1 Severe, 2 Minor/);
 
   expect(listGroupsAndEvents()).toEqual(expected);
   expect(screen.getByText("Couldn't check alerts")).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import {
   getLabel,
   getRatingCard,
   listStripLabels,
-  press,
+  pressControl,
   renderApp,
   RETRY_WAIT_MS,
   typeText,
@@ -13,20 +13,20 @@ import {
 
 async function openZipEntry() {
   const app = await renderApp({ scenario: 'location-denied' });
-  await press('Continue');
+  await pressControl('Continue');
   return app;
 }
 
 async function submitZip(text: string) {
   await typeText('ZIP code', text);
-  await press('See the forecast');
+  await pressControl('See the forecast');
 }
 
 it('acceptance check 1: a fresh install with location allowed shows a ZIP, a rating and 12 hours', async () => {
   await renderApp({ scenario: 'first-launch' });
   expect(screen.getByText('A planning aid only')).toBeOnTheScreen();
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(screen.getByText('21401 · Last updated 9:41 AM')).toBeOnTheScreen();
   expect(getLabel(getRatingCard())).toMatch(/^Right now: Ideal/);

@@ -6,7 +6,7 @@ import { buildStation } from '../fakes/nws/stationBodies';
 import {
   advanceTime,
   listStripLabels,
-  press,
+  pressControl,
   renderApp,
   RETRY_WAIT_MS,
   typeText,
@@ -17,8 +17,8 @@ const RESPONSE_DELAY_MS = 6000;
 
 async function editLaunch(name: string | RegExp, role: string) {
   await openLaunchEditor();
-  await press(name, role);
-  await press('Save');
+  await pressControl(name, role);
+  await pressControl('Save');
 }
 
 it('paddler scenario 2: calm 72 °F air over water entered as 45 °F is Avoid, naming cold water', async () => {
@@ -26,7 +26,7 @@ it('paddler scenario 2: calm 72 °F air over water entered as 45 °F is Avoid, n
   await openLaunchEditor();
 
   await typeText('Water temperature', '45');
-  await press('Save');
+  await pressControl('Save');
 
   expect(getRatingLabel()).toMatch(/^Right now: Avoid\. Cold water at 45°F\./);
 });
@@ -116,9 +116,9 @@ it('paddler scenario 6: a late response appears only under the launch that asked
     },
   });
   await openLaunches();
-  await press(/^Jug Bay: Loading forecast/);
+  await pressControl(/^Jug Bay: Loading forecast/);
   await openLaunches();
-  await press(/^Annapolis, MD: /);
+  await pressControl(/^Annapolis, MD: /);
 
   await advanceTime(RESPONSE_DELAY_MS);
 

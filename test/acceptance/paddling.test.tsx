@@ -3,14 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/domain/time';
 
 import { AVOID_WIND, listDeliveredTitles, setWeather } from '../support/paddling';
-import { advanceTime, listStripLabels, press, pullToRefresh, renderApp } from '../support/renderApp';
+import { advanceTime, listStripLabels, pressControl, pullToRefresh, renderApp } from '../support/renderApp';
 
 it('acceptance check 9: a session with a 1 h timeout ends after 1 h with an "ended" notification', async () => {
   const { services } = await renderApp();
-  await press('Start paddling');
-  await press('Decrease time on the water');
-  await press('Decrease time on the water');
-  await press('Start');
+  await pressControl('Start paddling');
+  await pressControl('Decrease time on the water');
+  await pressControl('Decrease time on the water');
+  await pressControl('Start');
 
   await advanceTime(59 * MINUTE_MS);
   expect(screen.getByText('1 min left')).toBeOnTheScreen();
@@ -23,8 +23,8 @@ it('acceptance check 9: a session with a 1 h timeout ends after 1 h with an "end
 
 it('acceptance check 10: a refresh that makes the next hour Avoid notifies once, and an unchanged one does not', async () => {
   const { services } = await renderApp();
-  await press('Start paddling');
-  await press('Start');
+  await pressControl('Start paddling');
+  await pressControl('Start');
   setWeather(services, { 10: AVOID_WIND });
 
   await pullToRefresh();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getLabel, getRatingCard, press, renderApp } from '../support/renderApp';
+import { getLabel, getRatingCard, pressControl, renderApp } from '../support/renderApp';
 
 it('acceptance check 3: wind of 12 mph reads Caution and marks the wind factor', async () => {
   await renderApp({
@@ -15,7 +15,7 @@ it('acceptance check 3: wind of 12 mph reads Caution and marks the wind factor',
 it('acceptance check 6: 96 °F at 65 % humidity is a heat index of 121 °F and Avoid', async () => {
   await renderApp({ scenario: 'heat' });
 
-  await press(/^10\sAM: /);
+  await pressControl(/^10\sAM: /);
 
   expect(screen.getByLabelText(/^Heat index 121°F: Avoid/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Avoid\. Heat index\. 96°/)).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { useColorScheme } from 'react-native';
 
 import { PALETTES } from '@/theme';
 
-import { openTab, press, renderApp, typeText } from '../support/renderApp';
+import { openTab, pressControl, renderApp, typeText } from '../support/renderApp';
 import { getButton, getRatingLabel, openLimits } from '../support/settingsSteps';
 
 function renderCautionHour() {
@@ -13,9 +13,9 @@ function renderCautionHour() {
   });
 }
 
-async function selectTheme(name: string) {
+async function switchTheme(name: string) {
   await openTab('Settings');
-  await press(name, 'radio');
+  await pressControl(name, 'radio');
   await openTab('Now');
 }
 
@@ -28,10 +28,10 @@ it('acceptance check 4: raising wind Caution to 13 turns a 12 mph hour Ideal', a
   expect(getRatingLabel()).toMatch(/^Right now: Caution/);
   await openLimits();
 
-  await press('Increase Wind Caution');
-  await press('Increase Wind Caution');
-  await press('Increase Wind Caution');
-  await press('Save');
+  await pressControl('Increase Wind Caution');
+  await pressControl('Increase Wind Caution');
+  await pressControl('Increase Wind Caution');
+  await pressControl('Save');
   await openTab('Now');
 
   expect(getRatingLabel()).toMatch(/^Right now: Ideal/);
@@ -54,12 +54,12 @@ describe('with the device in dark mode', () => {
   it('acceptance check 11: Light, then System, switches the colors', async () => {
     const { services } = await renderCautionHour();
 
-    await selectTheme('Light');
+    await switchTheme('Light');
     expect(screen.getByText('Annapolis, MD')).toHaveStyle({ color: PALETTES.light.primaryText });
     expect(getWindTile()).toHaveStyle({ backgroundColor: PALETTES.light.tones.Caution.tint });
     expect(services.device.theme).toBe('light');
 
-    await selectTheme('System');
+    await switchTheme('System');
     expect(screen.getByText('Annapolis, MD')).toHaveStyle({ color: PALETTES.dark.primaryText });
     expect(getWindTile()).toHaveStyle({ backgroundColor: PALETTES.dark.tones.Caution.tint });
     expect(services.device.theme).toBe('system');
@@ -68,7 +68,7 @@ describe('with the device in dark mode', () => {
   it.each(['Light', 'System'])('acceptance check 11: Caution shows as gold under %s', async (themeName) => {
     await renderCautionHour();
 
-    await selectTheme(themeName);
+    await switchTheme(themeName);
 
     expect(screen.UNSAFE_getByType(LinearGradient).props.colors).toEqual(['#FFD04D', '#EFAE14']);
   });

@@ -4,8 +4,8 @@ import { selectForecastStatus, selectRatedForecast } from '@/store/selectors/for
 
 import { listRecordings, readRecording, readTable, resolvePath } from './contractData';
 import { createRecordingHandler } from '../fakes/nws/recordings';
-import { addLaunch, restart, selectActive } from '../support/storeTools';
-import { createTestStore } from '../support/testWorld';
+import { addLaunchAndWait, restartStore, selectActive } from '../support/storeTools';
+import { createTestStore } from '../support/testEnvironment';
 
 const LOCATIONS = listRecordings('points').flatMap((stem) => {
   const gridName = listRecordings('gridpoints').find((name) => name.startsWith(stem));
@@ -25,9 +25,9 @@ it.each(LOCATIONS)('rates $stem as expected through the store and a restart', as
     configure: ({ nws }) => (nws.intercept = ({ url }) => handleRequest(url)),
   });
 
-  await addLaunch(store, { ...nearestTown, lat, lon, timeZone, zip: null });
+  await addLaunchAndWait(store, { ...nearestTown, lat, lon, timeZone, zip: null });
 
-  const { upcomingSlots } = selectActive(await restart(services), selectRatedForecast);
+  const { upcomingSlots } = selectActive(await restartStore(services), selectRatedForecast);
   expect(upcomingSlots.map(({ rated }) => rated.rating)).toEqual(expectedHours.map(({ rating }) => rating));
   expect(selectActive(store, selectForecastStatus).failure).toBeNull();
   expect(selectActive(store, selectAlertCheck).status).toBe('checked');

@@ -35,7 +35,7 @@ export class FakeNotifications implements NotificationService {
   }
 
   /** With no subscriber, it is the tap that launches the app. */
-  tap(target: NotificationTarget) {
+  tapNotification(target: NotificationTarget) {
     if (this.tapListeners.size === 0) this.launchTarget = target;
     this.tapListeners.forEach((listener) => listener(target));
   }

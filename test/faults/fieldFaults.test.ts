@@ -2,9 +2,15 @@ import { selectAlertCheck, selectAlerts } from '@/store/selectors/alerts';
 import { selectCurrentPressure, selectForecastStatus, selectRatedForecast } from '@/store/selectors/forecast';
 import { selectCache } from '@/store/selectors/locations';
 
-import { configureShore } from './shoreWorld';
-import { addLaunch, editResponses, refreshAfter, refreshDue, selectActive } from '../support/storeTools';
-import { createTestStore } from '../support/testWorld';
+import { configureShore } from './shoreEnvironment';
+import {
+  addLaunchAndWait,
+  editResponses,
+  refreshAfter,
+  refreshDue,
+  selectActive,
+} from '../support/storeTools';
+import { createTestStore } from '../support/testEnvironment';
 
 async function refreshWithEdit(endpoint, edit) {
   const { services, store } = await createTestStore({ configure: configureShore });
@@ -17,7 +23,7 @@ async function refreshWithEdit(endpoint, edit) {
 async function addLaunchWithEdit(endpoint, edit) {
   const { services, store } = await createTestStore({ configure: configureShore, seed: null });
   editResponses(services.nws, endpoint, edit);
-  await addLaunch(store);
+  await addLaunchAndWait(store);
   return { services, store };
 }
 
@@ -42,7 +48,7 @@ describe.each([
 
   it('is complete again on the next success', async () => {
     const { services, store } = await refreshWithEdit('grid', edit);
-    services.nws.recover();
+    services.nws.clearFailures();
 
     await refreshAfter(store);
 
@@ -111,7 +117,7 @@ describe.each(['landAlerts', 'marineAlerts'])('%s', (endpoint) => {
 
   it('is complete again on the next success', async () => {
     const { services, store } = await refreshWithEdit(endpoint, addMalformedAlert);
-    services.nws.recover();
+    services.nws.clearFailures();
 
     await refreshAfter(store);
 
@@ -164,7 +170,7 @@ it('a station list with no readable station is requested again', async () => {
     'stations',
     ({ features }) => (features[0].properties = null),
   );
-  services.nws.recover();
+  services.nws.clearFailures();
 
   await refreshAfter(store);
 
@@ -198,7 +204,7 @@ describe('a points response', () => {
       'points',
       ({ properties }) => (properties.forecastGridData = 'https://staging.example/gridpoints/LWX/1,2'),
     );
-    services.nws.recover();
+    services.nws.clearFailures();
 
     await refreshDue(store);
 

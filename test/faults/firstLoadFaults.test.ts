@@ -4,55 +4,55 @@ import { selectCurrentPressure, selectForecastStatus, selectRatedForecast } from
 import { selectCache } from '@/store/selectors/locations';
 
 import { FAULTS, FAULTS_EXCEPT_404 } from './faultTable';
-import { configureShore } from './shoreWorld';
+import { configureShore } from './shoreEnvironment';
 import { PLACES } from '../fakes/FakeZipResolver';
 import { buildProblemResponse } from '../fakes/nws/protocol';
-import { addLaunch, refreshDue, selectActive } from '../support/storeTools';
-import { createTestStore } from '../support/testWorld';
+import { addLaunchAndWait, refreshDue, selectActive } from '../support/storeTools';
+import { createTestStore } from '../support/testEnvironment';
 
 const OWN_POINT_PATH = `/points/${formatPoint(PLACES.annapolis)}`;
 
-/** Adds a launch while `target`, an endpoint or `probes`, answers through `respond`. */
-async function addLaunchWithFault(target, respond) {
+/** Adds a launch while `target`, an endpoint or `probes`, answers through `getResponse`. */
+async function addLaunchWithFault(target, getResponse) {
   const { services, store } = await createTestStore({ configure: configureShore, seed: null });
   services.nws.intercept = ({ endpoint, url }, response) => {
     const isProbe = endpoint === 'points' && url.pathname !== OWN_POINT_PATH;
-    return (isProbe ? 'probes' : endpoint) === target ? respond(response) : response;
+    return (isProbe ? 'probes' : endpoint) === target ? getResponse(response) : response;
   };
-  await addLaunch(store);
+  await addLaunchAndWait(store);
   return { services, store };
 }
 
-describe.each(FAULTS_EXCEPT_404)('$fault on a new launch', ({ kind, respond }) => {
+describe.each(FAULTS_EXCEPT_404)('$fault on a new launch', ({ kind, getResponse }) => {
   it(`leaves no forecast and an ${kind} failure, for points`, async () => {
-    const { store } = await addLaunchWithFault('points', respond);
+    const { store } = await addLaunchWithFault('points', getResponse);
 
     expect(selectActive(store, selectForecastStatus)).toMatchObject({ failure: kind, fetchedAt: null });
   });
 
   it('lists the land alerts and gives no all-clear, for points', async () => {
-    const { store } = await addLaunchWithFault('points', respond);
+    const { store } = await addLaunchWithFault('points', getResponse);
 
     expect(selectActive(store, selectAlerts).map(({ event }) => event)).toEqual(['Flood Watch']);
     expect(selectActive(store, selectAlertCheck).status).toBe('failed');
   });
 
   it('is not cached as "no water", for the probes', async () => {
-    const { store } = await addLaunchWithFault('probes', respond);
+    const { store } = await addLaunchWithFault('probes', getResponse);
 
     expect(selectActive(store, selectCache).water).toBeUndefined();
   });
 
   it('leaves the water and the alerts unchecked, for the probes', async () => {
-    const { store } = await addLaunchWithFault('probes', respond);
+    const { store } = await addLaunchWithFault('probes', getResponse);
 
     expect(selectActive(store, selectForecastStatus).isWaterUnchecked).toBe(true);
     expect(selectActive(store, selectAlertCheck).status).toBe('failed');
   });
 
   it.each(['points', 'probes'])('recovers on the next success, for %s', async (target) => {
-    const { services, store } = await addLaunchWithFault(target, respond);
-    services.nws.recover();
+    const { services, store } = await addLaunchWithFault(target, getResponse);
+    services.nws.clearFailures();
 
     await refreshDue(store);
 
@@ -64,17 +64,17 @@ describe.each(FAULTS_EXCEPT_404)('$fault on a new launch', ({ kind, respond }) =
   });
 });
 
-describe.each(FAULTS)('$fault on a new launch', ({ respond }) => {
+describe.each(FAULTS)('$fault on a new launch', ({ getResponse }) => {
   it('falls back to incomplete hours from the hourly text, for the grid', async () => {
-    const { store } = await addLaunchWithFault('grid', respond);
+    const { store } = await addLaunchWithFault('grid', getResponse);
 
     expect(selectActive(store, selectForecastStatus).isLimited).toBe(true);
     expect(selectActive(store, selectRatedForecast).upcomingSlots[0].rated.isIncomplete).toBe(true);
   });
 
   it('replaces those hours on the next success, for the grid', async () => {
-    const { services, store } = await addLaunchWithFault('grid', respond);
-    services.nws.recover();
+    const { services, store } = await addLaunchWithFault('grid', getResponse);
+    services.nws.clearFailures();
 
     await refreshDue(store);
 
@@ -82,15 +82,15 @@ describe.each(FAULTS)('$fault on a new launch', ({ respond }) => {
   });
 
   it.each(['stations', 'observations'])('leaves a forecast with no pressure, for %s', async (endpoint) => {
-    const { store } = await addLaunchWithFault(endpoint, respond);
+    const { store } = await addLaunchWithFault(endpoint, getResponse);
 
     expect(selectActive(store, selectForecastStatus).failure).toBeNull();
     expect(selectActive(store, selectCurrentPressure)).toEqual({ pressureMb: null, changeMb: null });
   });
 
   it.each(['stations', 'observations'])('has the pressure on the next success, for %s', async (endpoint) => {
-    const { services, store } = await addLaunchWithFault(endpoint, respond);
-    services.nws.recover();
+    const { services, store } = await addLaunchWithFault(endpoint, getResponse);
+    services.nws.clearFailures();
 
     await refreshDue(store);
 
@@ -99,17 +99,17 @@ describe.each(FAULTS)('$fault on a new launch', ({ respond }) => {
 });
 
 describe('a 404 for the point of a new launch', () => {
-  const respond = () => buildProblemResponse(404, 'InvalidPoint');
+  const getResponse = () => buildProblemResponse(404, 'InvalidPoint');
 
   it('reads as outside coverage', async () => {
-    const { store } = await addLaunchWithFault('points', respond);
+    const { store } = await addLaunchWithFault('points', getResponse);
 
     expect(selectActive(store, selectForecastStatus).failure).toBe('outsideCoverage');
   });
 
   it('recovers on the next success', async () => {
-    const { services, store } = await addLaunchWithFault('points', respond);
-    services.nws.recover();
+    const { services, store } = await addLaunchWithFault('points', getResponse);
+    services.nws.clearFailures();
 
     await refreshDue(store);
 

@@ -4,10 +4,10 @@ import { selectForecastStatus, selectRatedForecast } from '@/store/selectors/for
 import { selectCache, selectRequests } from '@/store/selectors/locations';
 
 import { FAULTS, FAULTS_EXCEPT_404 } from './faultTable';
-import { configureShore } from './shoreWorld';
+import { configureShore } from './shoreEnvironment';
 import { buildProblemResponse } from '../fakes/nws/protocol';
-import { refreshAfter, refreshDue, restart, selectActive } from '../support/storeTools';
-import { createTestStore, TEST_NOW } from '../support/testWorld';
+import { refreshAfter, refreshDue, restartStore, selectActive } from '../support/storeTools';
+import { createTestStore, TEST_NOW } from '../support/testEnvironment';
 
 const SOURCES = [
   { endpoint: 'grid', name: 'forecast', faults: FAULTS },
@@ -17,12 +17,12 @@ const SOURCES = [
   { endpoint: 'observations', name: 'observations', faults: FAULTS },
 ];
 
-/** Refreshes a cached launch while `target` answers through `respond`. */
-async function refreshWithFault(target, respond, delayMs?: number) {
+/** Refreshes a cached launch while `target` answers through `getResponse`. */
+async function refreshWithFault(target, getResponse, delayMs?: number) {
   const { services, store } = await createTestStore({ configure: configureShore });
   const cacheBefore = selectActive(store, selectCache);
   services.nws.intercept = ({ endpoint, url }, response) =>
-    endpoint === target ? respond(response, url) : response;
+    endpoint === target ? getResponse(response, url) : response;
   await refreshAfter(store, delayMs);
   return { services, store, cacheBefore };
 }
@@ -34,22 +34,22 @@ function listFailures(store) {
 }
 
 describe.each(SOURCES)('$endpoint', ({ endpoint, name, faults }) => {
-  describe.each(faults)('with $fault', ({ kind, respond }) => {
+  describe.each(faults)('with $fault', ({ kind, getResponse }) => {
     it(`fails alone, as ${kind}`, async () => {
-      const { store } = await refreshWithFault(endpoint, respond);
+      const { store } = await refreshWithFault(endpoint, getResponse);
 
       expect(listFailures(store)).toEqual([[name, kind]]);
     });
 
     it('keeps its cache', async () => {
-      const { services, cacheBefore } = await refreshWithFault(endpoint, respond);
+      const { services, cacheBefore } = await refreshWithFault(endpoint, getResponse);
 
-      expect(selectActive(await restart(services), selectCache)[name]).toEqual(cacheBefore[name]);
+      expect(selectActive(await restartStore(services), selectCache)[name]).toEqual(cacheBefore[name]);
     });
 
     it('recovers on the next success', async () => {
-      const { services, store } = await refreshWithFault(endpoint, respond);
-      services.nws.recover();
+      const { services, store } = await refreshWithFault(endpoint, getResponse);
+      services.nws.clearFailures();
 
       await refreshDue(store);
 
@@ -59,18 +59,18 @@ describe.each(SOURCES)('$endpoint', ({ endpoint, name, faults }) => {
   });
 
   it('follows a 301 that has a Location', async () => {
-    const redirect = (response, url) =>
+    const redirectOnce = (response, url) =>
       url.hash ? response : { ...buildProblemResponse(301), headers: { location: `${url}#moved` } };
 
-    const { store } = await refreshWithFault(endpoint, redirect);
+    const { store } = await refreshWithFault(endpoint, redirectOnce);
 
     expect(selectActive(store, selectCache)[name].fetchedAt).toBe(Date.now());
   });
 });
 
-describe.each(FAULTS)('what the screens are given after $fault', ({ fault, kind, respond }) => {
+describe.each(FAULTS)('what the screens are given after $fault', ({ fault, kind, getResponse }) => {
   it('is the old forecast with its own time, for the grid', async () => {
-    const { store } = await refreshWithFault('grid', respond);
+    const { store } = await refreshWithFault('grid', getResponse);
 
     expect(selectActive(store, selectForecastStatus)).toEqual({
       isLoading: false,
@@ -85,7 +85,7 @@ describe.each(FAULTS)('what the screens are given after $fault', ({ fault, kind,
   });
 
   it('is unchecked water, for the marine cell', async () => {
-    const { store } = await refreshWithFault('marineGrid', respond);
+    const { store } = await refreshWithFault('marineGrid', getResponse);
 
     expect(selectActive(store, selectForecastStatus).isWaterUnchecked).toBe(true);
   });
@@ -94,7 +94,7 @@ describe.each(FAULTS)('what the screens are given after $fault', ({ fault, kind,
     ['landAlerts', fault === 'status 404' ? 'outsideUs' : 'failed'],
     ['marineAlerts', 'failed'],
   ])('is every cached alert, for %s, with the status %s', async (endpoint, status) => {
-    const { store } = await refreshWithFault(endpoint, respond);
+    const { store } = await refreshWithFault(endpoint, getResponse);
 
     expect(selectActive(store, selectAlerts)).toHaveLength(2);
     expect(selectActive(store, selectAlertCheck)).toMatchObject({
@@ -104,7 +104,7 @@ describe.each(FAULTS)('what the screens are given after $fault', ({ fault, kind,
   });
 
   it("is a fresh forecast with the grid's own text, for the hourly text", async () => {
-    const { store } = await refreshWithFault('hourly', respond);
+    const { store } = await refreshWithFault('hourly', getResponse);
 
     const { rated } = selectActive(store, selectRatedForecast).upcomingSlots[0];
     expect(listFailures(store)).toEqual([]);
@@ -112,7 +112,7 @@ describe.each(FAULTS)('what the screens are given after $fault', ({ fault, kind,
   });
 
   it('is a fresh forecast from the known cell, for the daily points request', async () => {
-    const { store, cacheBefore } = await refreshWithFault('points', respond, DAY_MS + 1);
+    const { store, cacheBefore } = await refreshWithFault('points', getResponse, DAY_MS + 1);
 
     expect(listFailures(store)).toEqual([]);
     expect(selectActive(store, selectCache).cell).toEqual(cacheBefore.cell);
@@ -121,7 +121,7 @@ describe.each(FAULTS)('what the screens are given after $fault', ({ fault, kind,
 
 it('recovers from a 404 for land alerts on the next success', async () => {
   const { services, store } = await refreshWithFault('landAlerts', () => buildProblemResponse(404));
-  services.nws.recover();
+  services.nws.clearFailures();
 
   await refreshDue(store);
 

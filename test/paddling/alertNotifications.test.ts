@@ -12,7 +12,7 @@ import {
   watchOutsideSession,
 } from '../support/paddling';
 import { buildTornadoWarning, buildWindAdvisory } from '../support/sampleAlerts';
-import { createTestStore, settle } from '../support/testWorld';
+import { advanceUntilSettled, createTestStore } from '../support/testEnvironment';
 
 describe('which alerts notify during a session', () => {
   it('names the event, its end, the location and the effect', async () => {
@@ -108,7 +108,7 @@ describe('outside a session', () => {
     const { services, store } = await createTestStore();
     services.nws.landAlerts = [buildTornadoWarning()];
 
-    await settle(store.actions.refreshActiveLocation());
+    await advanceUntilSettled(store.actions.refreshActiveLocation());
     await runCheck(store);
 
     expect(listDeliveredTitles(services)).toEqual([]);

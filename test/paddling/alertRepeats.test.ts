@@ -12,7 +12,7 @@ import {
   watchOutsideSession,
 } from '../support/paddling';
 import { buildTornadoWarning } from '../support/sampleAlerts';
-import { settle, skipTime } from '../support/testWorld';
+import { advanceUntilSettled, skipTime } from '../support/testEnvironment';
 
 it('matches an update by its VTEC key', async () => {
   const app = await startPaddling();
@@ -70,7 +70,7 @@ it('keeps the highest severity when Start marks a lower one', async () => {
   const app = await watchOutsideSession();
   await checkWithAlerts(app, buildTornadoWarning());
   await checkWithAlerts(app, buildTornadoWarning({ severity: 'Severe' }));
-  await settle(app.store.actions.startSession({ timeoutHours: 3, autoOffSunset: true }));
+  await advanceUntilSettled(app.store.actions.startSession({ timeoutHours: 3, autoOffSunset: true }));
 
   await checkWithAlerts(app, buildTornadoWarning());
 
@@ -82,7 +82,7 @@ it('does not repeat after a failed alert request', async () => {
   await checkWithAlerts(app, buildTornadoWarning());
   app.services.nws.failWith('dropped', ['landAlerts']);
   await runCheck(app.store);
-  app.services.nws.recover();
+  app.services.nws.clearFailures();
 
   await runCheck(app.store);
 

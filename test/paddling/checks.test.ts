@@ -14,7 +14,7 @@ import {
   startPaddling,
 } from '../support/paddling';
 import { buildTornadoWarning } from '../support/sampleAlerts';
-import { settle, TEST_NOW } from '../support/testWorld';
+import { advanceUntilSettled, TEST_NOW } from '../support/testEnvironment';
 
 function countRequests({ nws }: FakeServices, endpoint: Endpoint) {
   return nws.requests.filter((request) => request.endpoint === endpoint).length;
@@ -54,7 +54,7 @@ it('retries a failed check after 2 minutes, and no sooner', async () => {
   const { services, store } = await startPaddling({ isForeground: true });
   services.nws.failWith('dropped', ['grid']);
   await runTicks(store, 11 * MINUTE_MS);
-  services.nws.recover();
+  services.nws.clearFailures();
 
   await runTicks(store, MINUTE_MS);
 
@@ -64,7 +64,7 @@ it('retries a failed check after 2 minutes, and no sooner', async () => {
 it('checks at once on return to the foreground, although the cache is fresh', async () => {
   const { services, store } = await startPaddling();
 
-  await settle(store.actions.handleForeground());
+  await advanceUntilSettled(store.actions.handleForeground());
 
   expect(countRequests(services, 'grid')).toBe(1);
 });
@@ -91,7 +91,7 @@ it('plans after a pull', async () => {
   const { services, store } = await startPaddling();
   setWeather(services, { 10: AVOID_WIND });
 
-  await settle(store.actions.refreshActiveLocation());
+  await advanceUntilSettled(store.actions.refreshActiveLocation());
 
   expect(listDeliveredTitles(services)).toEqual(['Avoid from 10 AM']);
 });
@@ -110,7 +110,7 @@ it('shares one request and one notification between a foreground and a backgroun
   services.nws.intercept = (_, response) => ({ ...response, delayMs: 500 });
   setWeather(services, { 10: AVOID_WIND });
 
-  await settle(Promise.all([store.actions.handleForeground(), store.actions.checkConditions()]));
+  await advanceUntilSettled(Promise.all([store.actions.handleForeground(), store.actions.checkConditions()]));
 
   expect(countRequests(services, 'grid')).toBe(1);
   expect(listDeliveredTitles(services)).toEqual(['Avoid from 10 AM']);

@@ -14,7 +14,7 @@ import {
   watchOutsideSession,
 } from '../support/paddling';
 import { buildTornadoWarning } from '../support/sampleAlerts';
-import { settle } from '../support/testWorld';
+import { advanceUntilSettled } from '../support/testEnvironment';
 
 describe('in-app warnings', () => {
   it('shows a posted notification in the foreground, with a haptic', async () => {
@@ -28,7 +28,7 @@ describe('in-app warnings', () => {
 
   it('shows an alert outside a session', async () => {
     const app = await watchOutsideSession();
-    await settle(app.store.actions.handleForeground());
+    await advanceUntilSettled(app.store.actions.handleForeground());
 
     await checkWithAlerts(app, buildTornadoWarning());
 
@@ -115,7 +115,7 @@ describe('in-app warnings', () => {
     setClock('15:00');
     const store = await reopenStore(services);
 
-    await settle(store.actions.startSession({ timeoutHours: 1, autoOffSunset: true }));
+    await advanceUntilSettled(store.actions.startSession({ timeoutHours: 1, autoOffSunset: true }));
 
     expect(listWarningTitles(store)).toEqual([]);
   });

@@ -13,7 +13,7 @@ import {
   type WeatherByHour,
 } from '../support/paddling';
 import { buildTornadoWarning } from '../support/sampleAlerts';
-import { createWorld, settle } from '../support/testWorld';
+import { advanceUntilSettled, createTestEnvironment } from '../support/testEnvironment';
 
 function startWithPermissionDenied(options: { weather?: WeatherByHour } = {}) {
   return startPaddling({
@@ -82,13 +82,13 @@ describe('when permission changes in system settings', () => {
     await store.actions.stopSession();
     services.notifications.isPermitted = true;
 
-    await settle(store.actions.handleForeground());
+    await advanceUntilSettled(store.actions.handleForeground());
 
     expect(store.getState().hasNotificationPermission).toBe(true);
   });
 
   it('does not report it as denied before the paddler was asked', async () => {
-    const services = await createWorld({
+    const services = await createTestEnvironment({
       configure: ({ notifications }) => (notifications.isPermitted = false),
     });
 

@@ -13,7 +13,7 @@ import {
   setClock,
   startPaddling,
 } from '../support/paddling';
-import { createTestStore, settle, TEST_NOW } from '../support/testWorld';
+import { advanceUntilSettled, createTestStore, TEST_NOW } from '../support/testEnvironment';
 
 const ENDED_TITLE = 'Paddling mode ended';
 
@@ -48,7 +48,7 @@ describe('Start', () => {
   it('leaves a running session as it is', async () => {
     const { store } = await startPaddling();
 
-    await settle(store.actions.startSession({ timeoutHours: 1, autoOffSunset: true }));
+    await advanceUntilSettled(store.actions.startSession({ timeoutHours: 1, autoOffSunset: true }));
 
     expect(store.getState().session?.timeoutMin).toBe(180);
   });
@@ -97,7 +97,7 @@ describe('Stop', () => {
     const check = store.actions.checkConditions();
 
     await store.actions.stopSession();
-    await settle(check);
+    await advanceUntilSettled(check);
 
     expect(store.getState().session).toMatchObject({ state: 'ended', endReason: 'user' });
     expect(listSchedule(services)).toEqual([]);

@@ -12,7 +12,7 @@ import {
   startPaddling,
 } from '../support/paddling';
 import { buildSmallCraftAdvisory, buildTornadoWarning } from '../support/sampleAlerts';
-import { getActiveLocation, settle, TEST_NOW } from '../support/testWorld';
+import { advanceUntilSettled, getActiveLocation, TEST_NOW } from '../support/testEnvironment';
 
 it('notifies when a stricter limit worsens the current hour', async () => {
   const { services, store } = await startPaddling();
@@ -48,14 +48,14 @@ it('notifies when a change to open water makes a marine alert Avoid', async () =
     seed: (earlierStore) => seedLaunch(earlierStore, PLACES.annapolis, { waterType: 'sheltered' }),
   });
 
-  await settle(store.actions.updateLaunch(getActiveLocation(store).id, { waterType: 'open' }));
+  await advanceUntilSettled(store.actions.updateLaunch(getActiveLocation(store).id, { waterType: 'open' }));
 
   expect(listDeliveredTexts(services)).toEqual(['Avoid now: Small Craft Advisory. Head for shore.']);
 });
 
 it('keeps watching the launch of the session while another is selected', async () => {
   const app = await startPaddling();
-  await settle(app.store.actions.addLaunch(PLACES.seattle));
+  await advanceUntilSettled(app.store.actions.addLaunch(PLACES.seattle));
 
   await checkWithAlerts(app, buildTornadoWarning());
 
@@ -64,10 +64,10 @@ it('keeps watching the launch of the session while another is selected', async (
 
 it('does not count a refresh of another launch as a check', async () => {
   const { store } = await startPaddling();
-  await settle(store.actions.addLaunch(PLACES.seattle));
+  await advanceUntilSettled(store.actions.addLaunch(PLACES.seattle));
   setClock('09:50');
 
-  await settle(store.actions.refreshActiveLocation());
+  await advanceUntilSettled(store.actions.refreshActiveLocation());
 
   expect(store.getState().session?.lastCheckAt).toBe(TEST_NOW);
 });

@@ -16,7 +16,7 @@ import {
   type WeatherByHour,
 } from '../support/paddling';
 import { buildTornadoWarning } from '../support/sampleAlerts';
-import { TEST_NOW } from '../support/testWorld';
+import { TEST_NOW } from '../support/testEnvironment';
 
 describe('the current and the next hour', () => {
   it('sends nothing for the ratings that Start recorded', async () => {

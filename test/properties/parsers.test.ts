@@ -50,43 +50,43 @@ const PARSERS = [
       new FakeNws().handleRequest(new URL('https://api.weather.gov/points/38.9,-76.5')).body,
     ),
     schema: CACHE_RECORD_SCHEMAS.cell,
-    load: (client) => loadGridCell(client, PLACE, NOW),
+    fetchData: (client) => loadGridCell(client, PLACE, NOW),
   },
   {
     name: 'grid',
     validBody: buildGridBody(HOURS, NOW),
     schema: gridSchema,
-    load: (client) => client.fetchGrid(''),
+    fetchData: (client) => client.fetchGrid(''),
   },
   {
     name: 'hourly',
     validBody: buildHourlyBody(HOURS, NOW),
     schema: gridSchema,
-    load: (client) => client.fetchHourly(''),
+    fetchData: (client) => client.fetchHourly(''),
   },
   {
     name: 'marine grid',
     validBody: buildGridBody(HOURS, NOW),
     schema: CACHE_RECORD_SCHEMAS.marineForecast,
-    load: async (client) => ({ ...VERSION, ...(await client.fetchMarineGrid('')) }),
+    fetchData: async (client) => ({ ...VERSION, ...(await client.fetchMarineGrid('')) }),
   },
   {
     name: 'alerts',
     validBody: { features: [ALERT] },
     schema: CACHE_RECORD_SCHEMAS.landAlerts,
-    load: async (client) => ({ fetchedAt: NOW, query: '', ...(await client.fetchPointAlerts(PLACE)) }),
+    fetchData: async (client) => ({ fetchedAt: NOW, query: '', ...(await client.fetchPointAlerts(PLACE)) }),
   },
   {
     name: 'stations',
     validBody: buildStationsBody([STATION], PLACE),
     schema: CACHE_RECORD_SCHEMAS.stations,
-    load: async (client) => ({ stations: await client.fetchStations(''), pressureSearch: null }),
+    fetchData: async (client) => ({ stations: await client.fetchStations(''), pressureSearch: null }),
   },
   {
     name: 'observations',
     validBody: buildObservationsBody(STATION, NOW),
     schema: CACHE_RECORD_SCHEMAS.observations,
-    async load(client) {
+    async fetchData(client) {
       const stations = [{ id: STATION.id, name: STATION.name, coordinates: PLACE }];
       const { pressure, wind } = await loadObservations(
         client,
@@ -122,20 +122,20 @@ function replaceField(body: unknown, path: string[], value: unknown) {
   return copy;
 }
 
-describe.each(PARSERS)('the $name parser', ({ validBody, schema, load }) => {
-  const parse = (body: unknown) => load(createNwsClient(async () => body));
+describe.each(PARSERS)('the $name parser', ({ validBody, schema, fetchData }) => {
+  const parseBody = (body: unknown) => fetchData(createNwsClient(async () => body));
   // The stored schemas refuse NaN and Infinity.
-  const storeAndRead = (data: unknown) => deserializeRecord(schema, serializeRecord(schema, data));
+  const roundTripRecord = (data: unknown) => deserializeRecord(schema, serializeRecord(schema, data));
 
   async function expectStorableDataOrNwsError(body: unknown) {
-    await parse(body).then(
-      (data) => expect(storeAndRead(data)).toBeDefined(),
+    await parseBody(body).then(
+      (data) => expect(roundTripRecord(data)).toBeDefined(),
       (error) => expect(error).toBeInstanceOf(NwsError),
     );
   }
 
   it('accepts the response that the mutations start from', async () => {
-    expect(storeAndRead(await parse(validBody))).toBeDefined();
+    expect(roundTripRecord(await parseBody(validBody))).toBeDefined();
   });
 
   it('yields storable data or an NwsError for any JSON', () =>

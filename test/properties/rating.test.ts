@@ -24,7 +24,7 @@ const contextArbitrary = fc.record({
 
 const stepArbitrary = fc.integer({ min: 1, max: 15 });
 
-function rate(weather, context, limits = DEFAULT_LIMITS) {
+function getHourRating(weather, context, limits = DEFAULT_LIMITS) {
   return rateHour(buildHourForecast(weather), limits, { ...EMPTY_RATING_CONTEXT, ...context }).rating;
 }
 
@@ -35,7 +35,7 @@ function assertNeverIdeal(changeArbitrary, rateChanged) {
     contextArbitrary,
     changeArbitrary,
     (weather, context, change) => {
-      fc.pre(rate(weather, context) !== 'Ideal');
+      fc.pre(getHourRating(weather, context) !== 'Ideal');
       expect(rateChanged(weather, context, change)).not.toBe('Ideal');
     },
   );
@@ -45,13 +45,14 @@ function assertNeverIdeal(changeArbitrary, rateChanged) {
 it('never turns an hour Ideal with more wind, gust or storm chance', () => {
   assertNeverIdeal(
     fc.tuple(fc.constantFrom('windMph', 'gustMph', 'stormPct'), stepArbitrary),
-    (weather, context, [field, step]) => rate({ ...weather, [field]: weather[field] + step }, context),
+    (weather, context, [field, step]) =>
+      getHourRating({ ...weather, [field]: weather[field] + step }, context),
   );
 });
 
 it('never turns an hour Ideal with a more extreme temperature', () => {
   assertNeverIdeal(stepArbitrary, (weather, context, step) =>
-    rate({ ...weather, tempF: weather.tempF + (weather.tempF < 70 ? -step : step) }, context),
+    getHourRating({ ...weather, tempF: weather.tempF + (weather.tempF < 70 ? -step : step) }, context),
   );
 });
 
@@ -59,7 +60,7 @@ it('never turns an hour Ideal with a stricter limit', () => {
   assertNeverIdeal(
     fc.tuple(fc.constantFrom(...Object.keys(DEFAULT_LIMITS)), stepArbitrary),
     (weather, context, [name, step]) =>
-      rate(weather, context, {
+      getHourRating(weather, context, {
         ...DEFAULT_LIMITS,
         [name]: DEFAULT_LIMITS[name] + (name.startsWith('cold') ? step : -step),
       }),
@@ -68,13 +69,13 @@ it('never turns an hour Ideal with a stricter limit', () => {
 
 it('never turns an hour Ideal with an added alert', () => {
   assertNeverIdeal(fc.constantFrom('Caution', 'Avoid', null), (weather, context, ratingEffect) =>
-    rate(weather, { ...context, alerts: [buildRatedAlert({ ratingEffect })] }),
+    getHourRating(weather, { ...context, alerts: [buildRatedAlert({ ratingEffect })] }),
   );
 });
 
 it('never turns an hour Ideal with a newly missing critical field', () => {
   assertNeverIdeal(
     fc.constantFrom('tempF', 'humidity', 'windMph', 'gustMph', 'stormPct'),
-    (weather, context, field) => rate({ ...weather, [field]: null }, context),
+    (weather, context, field) => getHourRating({ ...weather, [field]: null }, context),
   );
 });

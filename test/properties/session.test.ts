@@ -14,7 +14,7 @@ import {
   runCheck,
   startPaddling,
 } from '../support/paddling';
-import { settle, skipTime, TEST_NOW } from '../support/testWorld';
+import { advanceUntilSettled, skipTime, TEST_NOW } from '../support/testEnvironment';
 
 // A short forecast keeps each check quick.
 const FORECAST_HOUR_COUNT = 8;
@@ -35,7 +35,7 @@ const alertsArbitrary = fc.uniqueArray(
   { selector: ({ event }) => event, maxLength: 2 },
 );
 
-/** Changes to the world, where `null` changes nothing, and then one thing that the app does. */
+/** Changes to the environment, where `null` changes nothing, and then one thing that the app does. */
 const stepArbitrary = fc.record({
   clockChangeMin: fc.constantFrom(0, 0, 2, 10, 25, 45, 70, 130, -20, -70),
   weather: fc.option(weatherArbitrary, { freq: 2 }),
@@ -55,7 +55,7 @@ function setHourlyWeather({ nws }: TestApp['services'], hours: object[]) {
   nws.getWeather = ({ hourOffset }) => hours[hourOffset] ?? null;
 }
 
-function changeWorld({ services }: TestApp, step: Step, stepIndex: number) {
+function changeEnvironment({ services }: TestApp, step: Step, stepIndex: number) {
   skipTime(step.clockChangeMin * MINUTE_MS);
   if (step.weather) setHourlyWeather(services, step.weather);
   if (step.alerts) {
@@ -81,7 +81,9 @@ async function runAction(app: TestApp, action: Step['action']) {
       await runCheck(store);
       return true;
     case 'overlappingChecks':
-      await settle(Promise.all([store.actions.handleForeground(), store.actions.checkConditions()]));
+      await advanceUntilSettled(
+        Promise.all([store.actions.handleForeground(), store.actions.checkConditions()]),
+      );
       return true;
     case 'backgroundStart':
       app.store = createAppStore(services);
@@ -121,7 +123,7 @@ async function runSession(weather: object[], deliveryDelayMin: number, steps: St
   const observer = new SessionObserver(app.store.getState());
 
   for (const [stepIndex, step] of steps.entries()) {
-    changeWorld(app, step, stepIndex);
+    changeEnvironment(app, step, stepIndex);
     const hasPlanned = await runAction(app, step.action);
     observer.expectNoRepeats(notifications.listDelivered(), app.store.getState());
     const isActive = app.store.getState().session?.state === 'active';

@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, openTab, press, renderApp } from './renderApp';
-import type { WorldOptions } from './testWorld';
+import { advanceTime, openTab, pressControl, renderApp } from './renderApp';
+import type { EnvironmentOptions } from './testEnvironment';
 
 /** The width of each hour of a 24-hour day, in the bar and the charts. */
 export const HOUR_WIDTH = 10;
 
 /** Opens the Day view from the Outlook row that is named `dayName`, and lays out its charts. */
-export async function openDay(dayName: string, options?: WorldOptions) {
+export async function openDay(dayName: string, options?: EnvironmentOptions) {
   const app = await renderApp(options);
   await openTab('Outlook');
-  await press(new RegExp(`^${dayName}: `));
+  await pressControl(new RegExp(`^${dayName}: `));
   for (const area of screen.queryAllByRole('adjustable'))
     fireEvent(area, 'layout', { nativeEvent: { layout: { width: 24 * HOUR_WIDTH } } });
   await advanceTime();

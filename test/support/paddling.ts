@@ -4,7 +4,7 @@ import { formatClockTime } from '@/domain/timeText';
 import { TICK_INTERVAL_MS } from '@/store/actions/lifecycleActions';
 import { type AppStore, createAppStore } from '@/store/createAppStore';
 
-import { createTestStore, settle, type WorldOptions } from './testWorld';
+import { advanceUntilSettled, createTestStore, type EnvironmentOptions } from './testEnvironment';
 import type { FakeServices } from '../fakes/fakeServices';
 import { PLACES } from '../fakes/FakeZipResolver';
 import type { FakeHour } from '../fakes/nws/forecastBodies';
@@ -41,7 +41,7 @@ interface TestApp {
   store: AppStore;
 }
 
-interface PaddlingOptions extends WorldOptions, Partial<SessionOptions> {
+interface PaddlingOptions extends EnvironmentOptions, Partial<SessionOptions> {
   weather?: WeatherByHour;
   isForeground?: boolean;
 }
@@ -54,29 +54,29 @@ export async function startPaddling(options: PaddlingOptions = {}) {
     weather,
     isForeground = false,
     configure,
-    ...world
+    ...environmentOptions
   } = options;
   const { services, store } = await createTestStore({
-    ...world,
+    ...environmentOptions,
     configure(fakes) {
       if (weather) setWeather(fakes, weather);
       configure?.(fakes);
     },
   });
-  if (isForeground) await settle(store.actions.handleForeground());
-  await settle(store.actions.startSession({ timeoutHours, autoOffSunset }));
+  if (isForeground) await advanceUntilSettled(store.actions.handleForeground());
+  await advanceUntilSettled(store.actions.startSession({ timeoutHours, autoOffSunset }));
   services.nws.requests.length = 0;
   return { services, store };
 }
 
 export function runCheck(store: AppStore) {
-  return settle(store.actions.checkConditions());
+  return advanceUntilSettled(store.actions.checkConditions());
 }
 
 /** A cold start into the foreground, on the storage that the last store left. */
 export async function reopenStore(services: FakeServices) {
   const store = createAppStore(services);
-  await settle(store.actions.handleForeground());
+  await advanceUntilSettled(store.actions.handleForeground());
   return store;
 }
 

@@ -5,7 +5,7 @@ import { App } from '@/App';
 import { TAB_ROLE } from '@/navigation/TabBar';
 import { createAppStore } from '@/store/createAppStore';
 
-import { createWorld, type WorldOptions } from './testWorld';
+import { createTestEnvironment, type EnvironmentOptions } from './testEnvironment';
 import type { FakeServices } from '../fakes/fakeServices';
 
 /** Long enough for a failed request's one retry. */
@@ -25,8 +25,8 @@ export async function launchApp(services: FakeServices) {
   return store;
 }
 
-export async function renderApp(options?: WorldOptions) {
-  const services = await createWorld(options);
+export async function renderApp(options?: EnvironmentOptions) {
+  const services = await createTestEnvironment(options);
   return { services, store: await launchApp(services) };
 }
 
@@ -35,13 +35,13 @@ export function killApp() {
   jest.clearAllTimers();
 }
 
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
 
 export function openTab(name: string) {
-  return press(name, TAB_ROLE);
+  return pressControl(name, TAB_ROLE);
 }
 
 export async function typeText(label: string | RegExp, text: string) {

@@ -1,19 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { getLabel, getRatingCard, openTab, press } from './renderApp';
+import { getLabel, getRatingCard, openTab, pressControl } from './renderApp';
 
 export async function openLimits() {
   await openTab('Settings');
-  await press(/^Your limits/);
+  await pressControl(/^Your limits/);
 }
 
 export function openLaunches() {
-  return press(/Change launch$/);
+  return pressControl(/Change launch$/);
 }
 
 /** From the Water cell on Now. */
 export function openLaunchEditor() {
-  return press(/^Water temperature: /);
+  return pressControl(/^Water temperature: /);
 }
 
 export function getLaunchCard(launchName: string) {

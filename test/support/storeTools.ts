@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@/domain/time';
 import { type AppStore, createAppStore } from '@/store/createAppStore';
 import type { LocationSelector } from '@/store/selectors/memoize';
 
-import { getActiveLocation, settle, skipTime } from './testWorld';
+import { advanceUntilSettled, getActiveLocation, skipTime } from './testEnvironment';
 import type { FakeServices } from '../fakes/fakeServices';
 import { PLACES } from '../fakes/FakeZipResolver';
 import type { FakeNws } from '../fakes/nws/FakeNws';
@@ -22,7 +22,7 @@ export function selectActive<Result>(store: AppStore, selector: LocationSelector
 
 /** Runs `action`, and then every request that it left in flight. */
 export async function runToIdle(action: Promise<unknown>) {
-  await settle(action);
+  await advanceUntilSettled(action);
   await jest.runAllTimersAsync();
 }
 
@@ -33,7 +33,7 @@ export function refreshDue(store: AppStore) {
 
 /** Refreshes every source, due or not, as a pull does. */
 export function forceRefresh(store: AppStore) {
-  return settle(store.actions.refreshActiveLocation());
+  return advanceUntilSettled(store.actions.refreshActiveLocation());
 }
 
 export function refreshAfter(store: AppStore, delayMs = REFRESH_AGE_MS) {
@@ -41,12 +41,12 @@ export function refreshAfter(store: AppStore, delayMs = REFRESH_AGE_MS) {
   return refreshDue(store);
 }
 
-export function addLaunch(store: AppStore, place = PLACES.annapolis) {
+export function addLaunchAndWait(store: AppStore, place = PLACES.annapolis) {
   return runToIdle(store.actions.addLaunch(place));
 }
 
 /** A second store on the same storage. */
-export async function restart(services: FakeServices) {
+export async function restartStore(services: FakeServices) {
   await jest.advanceTimersByTimeAsync(0);
   const store = createAppStore(services);
   await store.actions.hydrate();

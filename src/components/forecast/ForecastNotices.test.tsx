@@ -6,7 +6,7 @@ import {
   getLabel,
   getRatingCard,
   openTab,
-  press,
+  pressControl,
   renderApp,
   RETRY_WAIT_MS,
 } from '@test/support/renderApp';
@@ -69,7 +69,7 @@ describe('a marine grid that ends early', () => {
     await renderShortMarineGrid(48);
     await openTab('Outlook');
 
-    await press(/^Monday.*24 hours with no water forecast/);
+    await pressControl(/^Monday.*24 hours with no water forecast/);
 
     expect(screen.getByText('The water was not checked')).toBeOnTheScreen();
   });

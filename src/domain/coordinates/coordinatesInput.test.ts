@@ -97,6 +97,6 @@ it.each([
   'https://short.example/AbC123',
   'geo:0,0?q=Annapolis',
   'https://maps.example/maps/dir/Baltimore/Annapolis/@39.1,-76.6,10z',
-])('refuses %s, which holds no single spot', (link) => {
+])('refuses %s, which holds no single point', (link) => {
   expect(parseText(link)).toMatch(/^This link doesn't hold a spot's coordinates/);
 });

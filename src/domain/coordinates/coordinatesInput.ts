@@ -22,7 +22,7 @@ function isNearUs({ lat, lon }: Coordinates): boolean {
   );
 }
 
-/** A likely correction is only suggested: a forecast for the wrong spot is worse than none. */
+/** A likely correction is only suggested: a forecast for the wrong point is worse than none. */
 function describeRefusal({ lat, lon }: Coordinates): string {
   if (isNearUs({ lat: lon, lon: lat })) return `Latitude comes first. Did you mean ${lon}, ${lat}?`;
   if (lon > 0 && isNearUs({ lat, lon: -lon }))

@@ -35,7 +35,11 @@ interface WorseningPlan {
   announcedHours: AnnouncedHour[];
 }
 
-function listCauses(hour: RatedHour, worsenedKeys: readonly TrackedKey[], units: UnitSystem): Cause[] {
+function listWorseningCauses(
+  hour: RatedHour,
+  worsenedKeys: readonly TrackedKey[],
+  units: UnitSystem,
+): Cause[] {
   const isOverallWorse = worsenedKeys.includes('overall');
   const limitingFactors = isOverallWorse ? listLimitingFactors(hour) : [];
   const causes = hour.factors
@@ -71,7 +75,7 @@ function findWorsenings(
     worsenings.push({
       hour,
       isOverallWorse: worsenedKeys.includes('overall'),
-      causes: listCauses(hour, worsenedKeys, units),
+      causes: listWorseningCauses(hour, worsenedKeys, units),
     });
   }
   return { worsenings, announcedHours };

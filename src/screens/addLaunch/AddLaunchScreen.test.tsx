@@ -1,31 +1,31 @@
 import { screen } from '@testing-library/react-native';
 
 import { PLACES } from '@test/fakes/FakeZipResolver';
-import { advanceTime, press, renderApp, RETRY_WAIT_MS, typeText } from '@test/support/renderApp';
+import { advanceTime, pressControl, renderApp, RETRY_WAIT_MS, typeText } from '@test/support/renderApp';
 import { getButton, getLaunchCard, openLaunches } from '@test/support/settingsSteps';
-import { getActiveLocation, type WorldOptions } from '@test/support/testWorld';
+import { type EnvironmentOptions, getActiveLocation } from '@test/support/testEnvironment';
 
 const NAME_FIELD = 'Name (optional)';
 // Over 100 miles from every ZIP of the fake table.
 const REMOTE_COORDINATES = '44.5, -110.4';
 
-async function renderForm(options?: WorldOptions) {
+async function renderForm(options?: EnvironmentOptions) {
   const app = await renderApp(options);
   await advanceTime(1000);
   await openLaunches();
-  await press('Add a launch');
+  await pressControl('Add a launch');
   return app;
 }
 
 async function submitZip(zip: string) {
   await typeText('ZIP code', zip);
-  await press('Save launch');
+  await pressControl('Save launch');
 }
 
 async function submitCoordinates(text: string) {
-  await press('Coordinates', 'radio');
+  await pressControl('Coordinates', 'radio');
   await typeText('Latitude, longitude', text);
-  await press('Save launch');
+  await pressControl('Save launch');
   await advanceTime(RETRY_WAIT_MS);
 }
 
@@ -69,8 +69,8 @@ describe('by position', () => {
   it('saves the rounded fix as a launch that stays put', async () => {
     const { store } = await renderForm({ configure: ({ location }) => (location.position = PLACES.lothian) });
 
-    await press('My position', 'radio');
-    await press('Save launch');
+    await pressControl('My position', 'radio');
+    await pressControl('Save launch');
 
     expect(getActiveLocation(store)).toMatchObject({
       name: 'Lothian, MD',
@@ -83,7 +83,7 @@ describe('by position', () => {
   it('cannot save while permission is denied', async () => {
     await renderForm({ scenario: 'location-off' });
 
-    await press('My position', 'radio');
+    await pressControl('My position', 'radio');
 
     expect(screen.getByText('Location is off for Skeg.')).toBeOnTheScreen();
     expect(getButton('Save launch')).toBeDisabled();
@@ -91,10 +91,10 @@ describe('by position', () => {
 
   it('finds the position on Try again once permission is given', async () => {
     const { services } = await renderForm({ scenario: 'location-off' });
-    await press('My position', 'radio');
+    await pressControl('My position', 'radio');
     services.location.isPermitted = true;
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('38.99° N, 76.55° W Near Annapolis, MD')).toBeOnTheScreen();
   });
@@ -164,8 +164,8 @@ it('keeps the text of one method while another is tried', async () => {
   await renderForm();
   await typeText('ZIP code', '207');
 
-  await press('Coordinates', 'radio');
-  await press('ZIP', 'radio');
+  await pressControl('Coordinates', 'radio');
+  await pressControl('ZIP', 'radio');
 
   expect(screen.getByLabelText('ZIP code')).toHaveDisplayValue('207');
 });
@@ -174,8 +174,8 @@ it('adds nothing when it is discarded while NWS is being asked', async () => {
   const { store } = await renderForm({ afterSeed: ({ nws }) => nws.failWith('timeout') });
   await submitZip('20711');
 
-  await press('Back');
-  await press('Discard');
+  await pressControl('Back');
+  await pressControl('Discard');
   await advanceTime(RETRY_WAIT_MS);
 
   expect(store.getState().locations.saved).toHaveLength(1);

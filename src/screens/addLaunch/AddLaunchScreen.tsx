@@ -14,10 +14,10 @@ import { useActions } from '@/hooks/useAppStore';
 import type { StackScreenProps } from '@/navigation/routes';
 import type { LaunchRefusal } from '@/store/actions/submitLaunch';
 
-import { SpotFields } from './SpotFields';
-import { type LaunchSpot, type SpotMethod, useLaunchSpot } from './useLaunchSpot';
+import { LocationFields } from './LocationFields';
+import { type LocationInput, type LocationMethod, useLocationInput } from './useLocationInput';
 
-const METHOD_OPTIONS: SegmentOption<SpotMethod>[] = [
+const METHOD_OPTIONS: SegmentOption<LocationMethod>[] = [
   { value: 'zip', label: 'ZIP' },
   { value: 'position', label: 'My position' },
   { value: 'coordinates', label: 'Coordinates' },
@@ -32,18 +32,18 @@ const REFUSAL_MESSAGES: Record<LaunchRefusal, string> = {
 
 interface Refusal {
   message: string;
-  /** The message lapses once the spot changes. */
-  result: LaunchSpot['result'];
+  /** The message is shown only while the input has this result. */
+  result: LocationInput['result'];
 }
 
 export function AddLaunchScreen({ navigation }: StackScreenProps<'AddLaunch'>): ReactElement {
   const { submitLaunch } = useActions();
-  const spot = useLaunchSpot();
+  const input = useLocationInput();
   const [nameText, setNameText] = useState('');
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [isChecking, setIsChecking] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
-  const { result } = spot;
+  const { result } = input;
   const name = parseLaunchName(nameText, '');
 
   const handleSubmit = async (): Promise<void> => {
@@ -57,7 +57,7 @@ export function AddLaunchScreen({ navigation }: StackScreenProps<'AddLaunch'>): 
     setIsChecking(false);
   };
 
-  const isAwaitingFix = spot.method === 'position' && !result.isValid;
+  const isAwaitingFix = input.method === 'position' && !result.isValid;
   return (
     <FormScreen
       header={<StackHeader title="Add a launch" subtitle="Where do you put in?" />}
@@ -73,13 +73,13 @@ export function AddLaunchScreen({ navigation }: StackScreenProps<'AddLaunch'>): 
       <SegmentedControl
         label="Find it by"
         options={METHOD_OPTIONS}
-        selectedValue={spot.method}
-        onSelect={spot.selectMethod}
+        selectedValue={input.method}
+        onSelect={input.changeMethod}
       />
       <Card>
-        <SpotFields
-          spot={spot}
-          errorMessage={refusal?.result === result ? refusal.message : spot.typingError}
+        <LocationFields
+          input={input}
+          errorMessage={refusal?.result === result ? refusal.message : input.typingError}
         />
       </Card>
       <Card>
@@ -87,13 +87,13 @@ export function AddLaunchScreen({ navigation }: StackScreenProps<'AddLaunch'>): 
           label="Name (optional)"
           value={nameText}
           onChangeText={setNameText}
-          placeholder={spot.placeName ?? undefined}
+          placeholder={input.placeName ?? undefined}
           errorMessage={getInputError(name)}
           autoCapitalize="words"
           returnKeyType="done"
         />
       </Card>
-      <UnsavedChangesGuard hasChanges={spot.hasText || nameText.trim() !== ''} isSaved={isSaved} />
+      <UnsavedChangesGuard hasChanges={input.hasText || nameText.trim() !== ''} isSaved={isSaved} />
     </FormScreen>
   );
 }

@@ -6,25 +6,25 @@ import {
   advanceTime,
   getLabel,
   getRatingCard,
-  press,
+  pressControl,
   pullToRefresh,
   renderApp,
   RETRY_WAIT_MS,
 } from '@test/support/renderApp';
 import { buildSmallCraftAdvisory, buildTornadoWarning } from '@test/support/sampleAlerts';
-import { TEST_NOW } from '@test/support/testWorld';
+import { TEST_NOW } from '@test/support/testEnvironment';
 
 const NO_ALERTS_TEXT = 'No active alerts for this area';
 
 async function openWithAlerts(...landAlerts: unknown[]) {
   const app = await renderApp({ configure: ({ nws }) => (nws.landAlerts = landAlerts) });
-  await press(/^1 (Extreme|Severe|Minor)/);
+  await pressControl(/^1 (Extreme|Severe|Minor)/);
   return app;
 }
 
 async function openWithNoAlerts() {
   const app = await renderApp();
-  await press(NO_ALERTS_TEXT);
+  await pressControl(NO_ALERTS_TEXT);
   return app;
 }
 
@@ -55,7 +55,7 @@ describe('an alert', () => {
     );
     expect(screen.queryByText('Take cover.')).not.toBeOnTheScreen();
 
-    await press(/^Tornado Warning\./);
+    await pressControl(/^Tornado Warning\./);
 
     for (const text of ['Hazard', 'Flying debris.', 'What to do', 'Take cover.'])
       expect(screen.getByText(text)).toBeOnTheScreen();
@@ -65,7 +65,7 @@ describe('an alert', () => {
     await renderApp({ configure: ({ nws }) => (nws.landAlerts = [buildTornadoWarning()]) });
     expect(getLabel(getRatingCard())).toMatch(/^Right now: Avoid\. .*Tornado Warning/);
 
-    await press(/^10\sAM: /);
+    await pressControl(/^10\sAM: /);
 
     expect(screen.getByLabelText(/^Avoid\. Tornado Warning/)).toBeOnTheScreen();
   });
@@ -94,7 +94,7 @@ describe('states', () => {
     await advanceTime(RETRY_WAIT_MS);
     expect(screen.queryByText(NO_ALERTS_TEXT)).not.toBeOnTheScreen();
 
-    await press(/^Couldn't check alerts\. Last checked 8:41\sAM/);
+    await pressControl(/^Couldn't check alerts\. Last checked 8:41\sAM/);
 
     expect(screen.getByText(/^Last checked 8:41\sAM/)).toBeOnTheScreen();
     expect(screen.queryByText(NO_ALERTS_TEXT)).not.toBeOnTheScreen();
@@ -103,10 +103,10 @@ describe('states', () => {
   it('recovers with Try again', async () => {
     const { services } = await renderApp({ scenario: 'alerts-failed' });
     await advanceTime(RETRY_WAIT_MS);
-    await press(/^Couldn't check alerts/);
-    services.nws.recover();
+    await pressControl(/^Couldn't check alerts/);
+    services.nws.clearFailures();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText(NO_ALERTS_TEXT)).toBeOnTheScreen();
   });
@@ -131,7 +131,7 @@ describe('states', () => {
   it('never shows the empty state when the only message is unreadable', async () => {
     await renderApp({ configure: ({ nws }) => (nws.landAlerts = [{}]) });
 
-    await press(/^Alert list may be incomplete/);
+    await pressControl(/^Alert list may be incomplete/);
 
     expect(screen.queryByText(NO_ALERTS_TEXT)).not.toBeOnTheScreen();
   });
@@ -145,10 +145,10 @@ describe('water type', () => {
         nws.marineAlerts = [buildSmallCraftAdvisory()];
       },
     });
-    await press(/^1 Minor/);
+    await pressControl(/^1 Minor/);
     expect(screen.getByText('Rates Avoid')).toBeOnTheScreen();
 
-    await press(/Sheltered/, 'radio');
+    await pressControl(/Sheltered/, 'radio');
 
     expect(screen.getByText('Rates Caution')).toBeOnTheScreen();
   });

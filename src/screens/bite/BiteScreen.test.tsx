@@ -6,14 +6,14 @@ import {
   advanceTime,
   getLabel,
   openTab,
-  press,
+  pressControl,
   pullToRefresh,
   renderApp,
   RETRY_WAIT_MS,
 } from '@test/support/renderApp';
-import type { WorldOptions } from '@test/support/testWorld';
+import type { EnvironmentOptions } from '@test/support/testEnvironment';
 
-async function openBite(options?: WorldOptions) {
+async function openBite(options?: EnvironmentOptions) {
   const app = await renderApp(options);
   await openTab('Bite');
   return app;
@@ -45,7 +45,7 @@ describe('the score', () => {
   it('is from moon and light only on a later day with no pressure forecast', async () => {
     await openBite();
 
-    await press(/^Saturday, May 29: Fair bite$/, 'radio');
+    await pressControl(/^Saturday, May 29: Fair bite$/, 'radio');
 
     expect(getScoreLabel()).toMatch(/^Tomorrow's bite: Fair\. .*the score is from moon and light only\.$/);
   });
@@ -53,7 +53,7 @@ describe('the score', () => {
   it('uses the pressure forecast on a later day', async () => {
     await openBite({ configure: ({ nws }) => (nws.getWeather = () => ({ pressureInHg: 30 })) });
 
-    await press(/^Saturday/, 'radio');
+    await pressControl(/^Saturday/, 'radio');
 
     expect(getScoreLabel()).toMatch(/^Tomorrow's bite: Good\. .*\+1 Pressure$/);
   });
@@ -92,7 +92,7 @@ describe('the windows', () => {
         (nws.getWeather = ({ hourOffset }) => (hourOffset === 1 ? { windMph: 20 } : {})),
     });
 
-    await press(/^Friday/, 'radio');
+    await pressControl(/^Friday/, 'radio');
 
     expect(listWindowLabels()[0]).toBe(
       'Major · Moon overhead. Thu 11:24 PM – 1:24 AM. Dark. Paddling: Avoid',
@@ -108,7 +108,7 @@ describe('the windows', () => {
   it('open their worst hour', async () => {
     await openBite({ scenario: 'sample' });
 
-    await press(/^Minor · Moonset/);
+    await pressControl(/^Minor · Moonset/);
 
     expect(screen.getByRole('heading', { name: /^1\sPM, Friday$/ })).toBeOnTheScreen();
   });
@@ -119,7 +119,7 @@ it("suggests lures for the picked day's weather", async () => {
     configure: ({ nws }) => (nws.getWeather = ({ hourOffset }) => (hourOffset > 14 ? { tempF: 38 } : {})),
   });
 
-  await press(/^Saturday/, 'radio');
+  await pressControl(/^Saturday/, 'radio');
 
   expect(screen.getByRole('heading', { name: 'What to try · cold, clear' })).toBeOnTheScreen();
   expect(screen.getByText('Slow jig, natural colors')).toBeOnTheScreen();
@@ -130,7 +130,7 @@ it('computes no moon events again on a refresh or a change of day', async () => 
   await openBite();
 
   await pullToRefresh();
-  await press(/^Sunday/, 'radio');
+  await pressControl(/^Sunday/, 'radio');
 
   expect(computeMoonEvents).toHaveBeenCalledTimes(7);
 });
@@ -154,9 +154,9 @@ describe('with no forecast', () => {
   it('rates the windows once a retry succeeds', async () => {
     const { services } = await openBite({ scenario: 'no-cache' });
     await advanceTime(RETRY_WAIT_MS);
-    services.nws.recover();
+    services.nws.clearFailures();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(listWindowLabels()[2]).toMatch(/Paddling: Caution$/);
   });

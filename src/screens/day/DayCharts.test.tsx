@@ -5,7 +5,7 @@ import { Path } from 'react-native-svg';
 import { DEFAULT_LIMITS } from '@/domain/limits';
 import * as rateHourModule from '@/domain/rateHour';
 import { getCursorValue, HOUR_WIDTH, openDay } from '@test/support/openDay';
-import { advanceTime, press } from '@test/support/renderApp';
+import { advanceTime, pressControl } from '@test/support/renderApp';
 
 /** Moves a touch through `hourPositions`, where 14.5 is the middle of the 2 PM hour. */
 async function fireGesture(testID: string, hourPositions: number[]) {
@@ -15,7 +15,7 @@ async function fireGesture(testID: string, hourPositions: number[]) {
   await advanceTime();
 }
 
-function adjust(name: RegExp, actionName: string) {
+function fireAccessibilityAction(name: RegExp, actionName: string) {
   fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
@@ -76,7 +76,7 @@ describe('the cursor', () => {
   ])("moves an hour on a screen reader's %s", async (actionName, expectedPattern) => {
     await openDay('Today');
 
-    adjust(/^Temperature chart/, actionName);
+    fireAccessibilityAction(/^Temperature chart/, actionName);
 
     expect(getCursorValue('Hourly ratings')).toMatch(expectedPattern);
   });
@@ -93,7 +93,7 @@ describe('the cursor', () => {
     await openDay('Today');
     await fireGesture('hour-bar-drag', [16.5]);
 
-    await press(/^Details for 4\sPM$/);
+    await pressControl(/^Details for 4\sPM$/);
 
     expect(screen.getByRole('heading', { name: /^4\sPM, Friday$/ })).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/time';
 import { getCursorValue, openDay } from '@test/support/openDay';
-import { advanceTime, getLabel, press, pullToRefresh } from '@test/support/renderApp';
+import { advanceTime, getLabel, pressControl, pullToRefresh } from '@test/support/renderApp';
 
 function listHourLabels() {
   return screen.getAllByRole('button', { name: /^\d+\s[AP]M( \w+|, now)?: / }).map(getLabel);
@@ -51,7 +51,7 @@ describe('the hour rows', () => {
   it('open Hour Detail', async () => {
     await openDay('Saturday');
 
-    await press(/^4\sPM: /);
+    await pressControl(/^4\sPM: /);
 
     expect(screen.getByRole('heading', { name: /^4\sPM, Saturday$/ })).toBeOnTheScreen();
   });
@@ -121,7 +121,7 @@ describe("the day's best window", () => {
 it('switches to the day that is picked', async () => {
   await openDay('Today', { scenario: 'sample' });
 
-  await press('Monday, May 31: Avoid', 'radio');
+  await pressControl('Monday, May 31: Avoid', 'radio');
 
   expect(screen.getByRole('heading', { name: 'Monday, May 31' })).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /^Monday/ })).toBeChecked();

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, killApp, launchApp, press, renderApp, typeText } from '@test/support/renderApp';
+import { advanceTime, killApp, launchApp, pressControl, renderApp, typeText } from '@test/support/renderApp';
 
 async function acceptDisclaimer(scenario) {
   const app = await renderApp({ scenario });
-  await press('Continue');
+  await pressControl('Continue');
   return app;
 }
 
@@ -52,7 +52,7 @@ it('uses the position once location is allowed in system settings', async () => 
   const { services } = await acceptDisclaimer('location-denied');
   services.location.isPermitted = true;
 
-  await press('Use my location');
+  await pressControl('Use my location');
 
   expect(screen.getByText(/^21401 · Last updated/)).toBeOnTheScreen();
 });

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { seedLaunch } from '@test/fakes/scenarios/scenario';
-import { press, renderApp } from '@test/support/renderApp';
+import { pressControl, renderApp } from '@test/support/renderApp';
 
 async function openHour(weather, { hourName = /^10\sAM: /, ...options } = {}) {
   await renderApp({
     configure: ({ nws }) => (nws.getWeather = ({ hourOffset }) => (hourOffset === 1 ? weather : {})),
     ...options,
   });
-  await press(hourName);
+  await pressControl(hourName);
 }
 
 it('shows each factor with its rating and limits, and every other field', async () => {
@@ -79,7 +79,7 @@ it.each([
 ])('steps with %s', async (buttonName, expectedTitle) => {
   await openHour({});
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
@@ -87,7 +87,7 @@ it.each([
 it('marks stale ratings', async () => {
   await renderApp({ scenario: 'stale' });
 
-  await press(/^10\sAM: /);
+  await pressControl(/^10\sAM: /);
 
   expect(screen.getByText('Stale · 12 hours old')).toBeOnTheScreen();
 });

@@ -25,13 +25,13 @@ const DIAL_SIZE = 2 * RING_RADIUS + SIZES.touchTarget;
 const MAX_LETTER_SCALE = 1.4;
 
 function describeOffshoreWind(facingDeg: number, { windCaution }: Limits, units: UnitSystem): string {
-  const formatPoint = (offsetDeg: number): string => formatCompassPoint(facingDeg + offsetDeg);
+  const formatRelativeBearing = (offsetDeg: number): string => formatCompassPoint(facingDeg + offsetDeg);
   const avoidText = `Avoid from ${formatPreciseQuantity(windCaution, 'speed', units)}`;
   const ratingText =
     windCaution > OFFSHORE_CAUTION_MPH
       ? `Caution from ${formatPreciseQuantity(OFFSHORE_CAUTION_MPH, 'speed', units)}, ${avoidText}`
       : avoidText;
-  return `Wind from the ${formatPoint(135)}, ${formatPoint(180)} or ${formatPoint(225)} is offshore here: ${ratingText}.`;
+  return `Wind from the ${formatRelativeBearing(135)}, ${formatRelativeBearing(180)} or ${formatRelativeBearing(225)} is offshore here: ${ratingText}.`;
 }
 
 interface FacingCardProps {

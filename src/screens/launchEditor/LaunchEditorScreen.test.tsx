@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { PLACES } from '@test/fakes/FakeZipResolver';
-import { press, renderApp, setAppStatus, typeText } from '@test/support/renderApp';
+import { pressControl, renderApp, setAppStatus, typeText } from '@test/support/renderApp';
 import { getButton, getLaunchCard, openLaunchEditor, openLaunches } from '@test/support/settingsSteps';
-import { getActiveLocation, type WorldOptions } from '@test/support/testWorld';
+import { type EnvironmentOptions, getActiveLocation } from '@test/support/testEnvironment';
 
 const WATER_FIELD = 'Water temperature';
 const UPDATE_PROMPT = 'Update the water temperature';
 const OLD_WATER = { scenario: 'old-water-temperature' };
 const FOLLOWING = { scenario: 'following' };
 
-async function renderEditor(options?: WorldOptions) {
+async function renderEditor(options?: EnvironmentOptions) {
   const app = await renderApp(options);
   await openLaunchEditor();
   return app;
@@ -21,7 +21,7 @@ describe('water temperature', () => {
     const { store } = await renderEditor({ scenario: 'metric-long-name' });
 
     await typeText(WATER_FIELD, '12,5');
-    await press('Save');
+    await pressControl('Save');
     await openLaunchEditor();
 
     expect(getActiveLocation(store).waterTemperature?.tempF).toBeCloseTo(54.5);
@@ -40,8 +40,8 @@ describe('water temperature', () => {
   it('can be cleared', async () => {
     await renderEditor(OLD_WATER);
 
-    await press('Clear water temperature');
-    await press('Save');
+    await pressControl('Clear water temperature');
+    await pressControl('Save');
 
     expect(getButton('Water temperature: Not set')).toBeOnTheScreen();
   });
@@ -49,8 +49,8 @@ describe('water temperature', () => {
   it('is no longer outdated once it is confirmed', async () => {
     await renderEditor(OLD_WATER);
 
-    await press('Still 66°F');
-    await press('Save');
+    await pressControl('Still 66°F');
+    await pressControl('Save');
 
     expect(getButton('Water temperature: 66°F')).toBeOnTheScreen();
     expect(screen.queryByText(UPDATE_PROMPT)).toBeNull();
@@ -60,7 +60,7 @@ describe('water temperature', () => {
     await renderEditor(OLD_WATER);
 
     await typeText('Name', 'Spa Creek');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(UPDATE_PROMPT)).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe('water type', () => {
   it('says that waves are not rated on open water with no marine forecast', async () => {
     await renderEditor();
 
-    await press('Open water', 'radio');
+    await pressControl('Open water', 'radio');
 
     expect(screen.getByText(/waves are not rated/)).toBeOnTheScreen();
   });
@@ -87,7 +87,7 @@ describe('direction', () => {
   it('says which wind is offshore', async () => {
     await renderEditor();
 
-    await press('South', 'radio');
+    await pressControl('South', 'radio');
 
     expect(
       screen.getByText('Wind from the NW, N or NE is offshore here: Caution from 7 mph, Avoid from 10 mph.'),
@@ -97,8 +97,8 @@ describe('direction', () => {
   it('can be cleared', async () => {
     const { store } = await renderEditor({ scenario: 'offshore-wind' });
 
-    await press('Clear direction');
-    await press('Save');
+    await pressControl('Clear direction');
+    await pressControl('Save');
 
     expect(getActiveLocation(store).facingDeg).toBeNull();
   });
@@ -115,9 +115,9 @@ describe('the location that follows the phone', () => {
   it('becomes a named, fixed launch when following is turned off', async () => {
     const { store } = await renderEditor(FOLLOWING);
 
-    await press(/^Follow my position/, 'switch');
+    await pressControl(/^Follow my position/, 'switch');
     await typeText('Name', 'Spa Creek');
-    await press('Save');
+    await pressControl('Save');
 
     expect(getActiveLocation(store)).toMatchObject({ source: 'manual', name: 'Spa Creek' });
   });
@@ -129,7 +129,7 @@ describe('the location that follows the phone', () => {
     await setAppStatus('background');
     services.location.position = PLACES.lothian;
     await setAppStatus('active');
-    await press('Save');
+    await pressControl('Save');
 
     expect(getActiveLocation(store)).toMatchObject({ name: 'Lothian, MD', waterTemperature: { tempF: 55 } });
   });
@@ -138,11 +138,11 @@ describe('the location that follows the phone', () => {
 it('renames a launch from the list without selecting it', async () => {
   await renderApp({ scenario: 'launches' });
   await openLaunches();
-  await press('Edit or remove Jug Bay');
-  await press('Edit launch');
+  await pressControl('Edit or remove Jug Bay');
+  await pressControl('Edit launch');
 
   await typeText('Name', 'Selby Landing');
-  await press('Save');
+  await pressControl('Save');
 
   expect(getLaunchCard('Selby Landing')).not.toBeSelected();
 });
@@ -151,7 +151,7 @@ it('asks before edits are lost', async () => {
   await renderEditor();
   await typeText(WATER_FIELD, '55');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

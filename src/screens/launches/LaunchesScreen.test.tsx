@@ -7,7 +7,7 @@ import { seedLaunch } from '@test/fakes/scenarios/scenario';
 import {
   advanceTime,
   getLabel,
-  press,
+  pressControl,
   pullToRefresh,
   renderApp,
   RETRY_WAIT_MS,
@@ -19,21 +19,21 @@ import {
   getRatingLabel,
   openLaunches,
 } from '@test/support/settingsSteps';
-import { skipTime, type WorldOptions } from '@test/support/testWorld';
+import { type EnvironmentOptions, skipTime } from '@test/support/testEnvironment';
 
 const ANNAPOLIS = 'Annapolis, MD';
 const THREE_LAUNCHES = { scenario: 'launches' };
 
-async function renderLaunches(options?: WorldOptions) {
+async function renderLaunches(options?: EnvironmentOptions) {
   const app = await renderApp(options);
   await openLaunches();
   await advanceTime(RETRY_WAIT_MS);
   return app;
 }
 
-async function removeLaunch(launchName: string) {
-  await press(`Edit or remove ${launchName}`);
-  await press('Remove launch');
+async function removeLaunchFromMenu(launchName: string) {
+  await pressControl(`Edit or remove ${launchName}`);
+  await pressControl('Remove launch');
 }
 
 function listLaunchNames() {
@@ -125,7 +125,7 @@ describe('refreshing', () => {
 it('switches to a cached launch at once while offline', async () => {
   await renderLaunches({ scenario: 'launches-offline' });
 
-  await press(/^Triadelphia Reservoir: /);
+  await pressControl(/^Triadelphia Reservoir: /);
 
   expect(getButton(/^Triadelphia Reservoir\..*Change launch$/)).toBeOnTheScreen();
   expect(getRatingLabel()).toMatch(/^Right now: Avoid\. Cold water/);
@@ -134,7 +134,7 @@ it('switches to a cached launch at once while offline', async () => {
 it('explains why an eleventh launch cannot be added', async () => {
   await renderLaunches({ scenario: 'ten-launches' });
 
-  await press('Add a launch');
+  await pressControl('Add a launch');
 
   expect(screen.getByText('You can save up to 10 launches. Remove one to add another.')).toBeOnTheScreen();
 });
@@ -143,16 +143,16 @@ describe('removing', () => {
   it('takes the launch off the list', async () => {
     await renderLaunches(THREE_LAUNCHES);
 
-    await removeLaunch('Jug Bay');
+    await removeLaunchFromMenu('Jug Bay');
 
     expect(listLaunchNames()).toEqual([ANNAPOLIS, 'Triadelphia Reservoir']);
   });
 
   it('puts the launch back, still selected, on Undo', async () => {
     await renderLaunches(THREE_LAUNCHES);
-    await removeLaunch(ANNAPOLIS);
+    await removeLaunchFromMenu(ANNAPOLIS);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(listLaunchNames()).toEqual([ANNAPOLIS, 'Jug Bay', 'Triadelphia Reservoir']);
     expect(getLaunchCard(ANNAPOLIS)).toBeSelected();
@@ -160,9 +160,9 @@ describe('removing', () => {
 
   it('offers no undo once the screen has closed', async () => {
     await renderLaunches(THREE_LAUNCHES);
-    await removeLaunch('Jug Bay');
+    await removeLaunchFromMenu('Jug Bay');
 
-    await press('Back');
+    await pressControl('Back');
     await openLaunches();
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
@@ -171,7 +171,7 @@ describe('removing', () => {
   it('is refused for the only launch, with the reason', async () => {
     await renderLaunches();
 
-    await press(`Edit or remove ${ANNAPOLIS}`);
+    await pressControl(`Edit or remove ${ANNAPOLIS}`);
 
     expect(getButton('Remove launch')).toBeDisabled();
     expect(screen.getByText(/^This is your only launch/)).toBeOnTheScreen();
@@ -179,11 +179,11 @@ describe('removing', () => {
 
   it('is refused for the launch of a paddle, with the reason', async () => {
     await renderApp(THREE_LAUNCHES);
-    await press('Start paddling');
-    await press(/^Start(?! paddling)/);
+    await pressControl('Start paddling');
+    await pressControl(/^Start(?! paddling)/);
     await openLaunches();
 
-    await press(`Edit or remove ${ANNAPOLIS}`);
+    await pressControl(`Edit or remove ${ANNAPOLIS}`);
 
     expect(getButton('Remove launch')).toBeDisabled();
     expect(screen.getByText(/^Paddling mode is watching this launch/)).toBeOnTheScreen();

@@ -3,14 +3,14 @@ import { Platform } from 'react-native';
 
 import { LIMIT_PRESETS } from '@/domain/limitPresets';
 import { DEFAULT_LIMITS } from '@/domain/limits';
-import { killApp, launchApp, press, renderApp, typeText } from '@test/support/renderApp';
+import { killApp, launchApp, pressControl, renderApp, typeText } from '@test/support/renderApp';
 import { getButton, openLimits } from '@test/support/settingsSteps';
-import type { WorldOptions } from '@test/support/testWorld';
+import type { EnvironmentOptions } from '@test/support/testEnvironment';
 
 const WIND_CAUTION = 'Wind Caution, mph';
 const METRIC = { scenario: 'metric-long-name' };
 
-async function renderEditor(options?: WorldOptions) {
+async function renderEditor(options?: EnvironmentOptions) {
   const app = await renderApp(options);
   await openLimits();
   return app;
@@ -40,7 +40,7 @@ it('saves a typed value and returns to Settings', async () => {
   await renderEditor();
 
   await typeText(WIND_CAUTION, ' 12,5 ');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Wind 12.5/15, gusts 15/22 mph')).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ it('says which field each error is about when both have one', async () => {
 it('reads a metric value back as entered after a restart', async () => {
   const { services } = await renderEditor(METRIC);
   await typeText('Wind Caution, km/h', '20');
-  await press('Save');
+  await pressControl('Save');
 
   killApp();
   await launchApp(services);
@@ -79,8 +79,8 @@ it('reads a metric value back as entered after a restart', async () => {
 it('keeps the untouched limits exactly when saving in metric', async () => {
   const { store } = await renderEditor(METRIC);
 
-  await press('Increase Storm chance Caution');
-  await press('Save');
+  await pressControl('Increase Storm chance Caution');
+  await pressControl('Save');
 
   expect(store.getState().limits).toEqual({ ...DEFAULT_LIMITS, stormCaution: 25 });
 });
@@ -88,8 +88,8 @@ it('keeps the untouched limits exactly when saving in metric', async () => {
 it('saves a preset', async () => {
   const { store } = await renderEditor();
 
-  await press('Beginner', 'radio');
-  await press('Save');
+  await pressControl('Beginner', 'radio');
+  await pressControl('Save');
 
   expect(store.getState().limits).toEqual(LIMIT_PRESETS.Beginner);
 });
@@ -98,7 +98,7 @@ it('marks no preset once a value differs', async () => {
   await renderEditor();
   expect(screen.getByRole('radio', { name: 'Default' })).toBeChecked();
 
-  await press('Decrease Wind Caution');
+  await pressControl('Decrease Wind Caution');
 
   expect(screen.queryByRole('radio', { checked: true })).toBeNull();
 });
@@ -107,7 +107,7 @@ it('resets invalid text to the defaults', async () => {
   await renderEditor();
   await typeText(WIND_CAUTION, 'abc');
 
-  await press('Reset to defaults');
+  await pressControl('Reset to defaults');
 
   expect(screen.getByLabelText(WIND_CAUTION)).toHaveDisplayValue('10');
 });
@@ -116,7 +116,7 @@ describe('going back', () => {
   async function leaveWithEdit() {
     const app = await renderEditor();
     await typeText(WIND_CAUTION, '12');
-    await press('Back');
+    await pressControl('Back');
     return app;
   }
 
@@ -124,7 +124,7 @@ describe('going back', () => {
     await renderEditor();
     await typeText(WIND_CAUTION, '10.0');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(getButton('Send Feedback')).toBeOnTheScreen();
   });
@@ -132,7 +132,7 @@ describe('going back', () => {
   it('keeps the edits on Keep editing', async () => {
     await leaveWithEdit();
 
-    await press('Keep editing');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText(WIND_CAUTION)).toHaveDisplayValue('12');
   });
@@ -140,7 +140,7 @@ describe('going back', () => {
   it('leaves the stored limits alone on Discard', async () => {
     await leaveWithEdit();
 
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(screen.getByText('Wind 10/15, gusts 15/22 mph')).toBeOnTheScreen();
   });

@@ -9,13 +9,13 @@ import {
   killApp,
   launchApp,
   listStripLabels,
-  press,
+  pressControl,
   pullToRefresh,
   renderApp,
   RETRY_WAIT_MS,
   setAppStatus,
 } from '@test/support/renderApp';
-import { skipTime } from '@test/support/testWorld';
+import { skipTime } from '@test/support/testEnvironment';
 
 async function renderFailure(scenario) {
   const app = await renderApp({ scenario });
@@ -90,7 +90,7 @@ describe('content', () => {
   it('labels the distance to a forecast across the border', async () => {
     await renderApp({ scenario: 'near-border' });
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(
       screen.getByLabelText(/^Alerts unavailable outside the US\. .*Point Roberts, WA, 13\.1\smi from you/),
@@ -140,7 +140,7 @@ describe('freshness', () => {
 
   it('shows the cached rating on reopen while the network and GPS hang', async () => {
     const { services } = await renderApp({ scenario: 'first-launch' });
-    await press('Continue');
+    await pressControl('Continue');
     killApp();
     skipTime(HOUR_MS);
     services.nws.failWith('timeout');
@@ -191,9 +191,9 @@ describe('failures', () => {
 
   it('loads the forecast on Try again once connected', async () => {
     const { services } = await renderFailure('no-cache');
-    services.nws.recover();
+    services.nws.clearFailures();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(listStripLabels()).toHaveLength(12);
   });
@@ -201,7 +201,7 @@ describe('failures', () => {
   it('opens the saved data on Try again after a failed read', async () => {
     await renderApp({ scenario: 'read-failure' });
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('Annapolis, MD')).toBeOnTheScreen();
   });
@@ -211,7 +211,7 @@ describe('failures', () => {
     await renderApp({ scenario: 'crash' });
     consoleError.mockRestore();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(listStripLabels()).toHaveLength(12);
   });

@@ -4,14 +4,14 @@ import {
   advanceTime,
   getLabel,
   openTab,
-  press,
+  pressControl,
   pullToRefresh,
   renderApp,
   RETRY_WAIT_MS,
 } from '@test/support/renderApp';
-import type { WorldOptions } from '@test/support/testWorld';
+import type { EnvironmentOptions } from '@test/support/testEnvironment';
 
-async function openOutlook(options?: WorldOptions) {
+async function openOutlook(options?: EnvironmentOptions) {
   const app = await renderApp(options);
   await openTab('Outlook');
   return app;
@@ -99,7 +99,7 @@ describe('the best window', () => {
   it('opens its day', async () => {
     await openOutlook({ scenario: 'best-window' });
 
-    await press(/^Best window/);
+    await pressControl(/^Best window/);
 
     expect(screen.getByRole('heading', { name: 'Saturday, May 29' })).toBeOnTheScreen();
   });
@@ -107,9 +107,9 @@ describe('the best window', () => {
   it('follows the trip length chosen in the sheet', async () => {
     await openOutlook({ scenario: 'sample' });
 
-    await press('Trip length: 3 hours');
-    await press('Increase time on the water');
-    await press('Done');
+    await pressControl('Trip length: 3 hours');
+    await pressControl('Increase time on the water');
+    await pressControl('Done');
 
     expect(screen.getByRole('button', { name: 'Trip length: 4 hours' })).toBeOnTheScreen();
     expect(getBestWindowLabel()).toMatch(/^Best window: Tomorrow 6 AM – 8 PM\./);
@@ -155,9 +155,9 @@ it('asks to connect when offline with no cache', async () => {
 it('switches launch from Outlook and stays there', async () => {
   await renderApp({ scenario: 'launches' });
   await openTab('Outlook');
-  await press('Switch launch');
+  await pressControl('Switch launch');
 
-  await press(/^Jug Bay/);
+  await pressControl(/^Jug Bay/);
 
   expect(screen.getByText('Jug Bay · 7 days')).toBeOnTheScreen();
 });

@@ -4,11 +4,18 @@ import { Platform } from 'react-native';
 import { DEFAULT_LIMITS } from '@/domain/limits';
 import { SECOND_MS } from '@/domain/time';
 import { PLACES } from '@test/fakes/FakeZipResolver';
-import { advanceTime, openTab, press, renderApp, setAppStatus, typeText } from '@test/support/renderApp';
+import {
+  advanceTime,
+  openTab,
+  pressControl,
+  renderApp,
+  setAppStatus,
+  typeText,
+} from '@test/support/renderApp';
 import { getButton } from '@test/support/settingsSteps';
-import type { WorldOptions } from '@test/support/testWorld';
+import type { EnvironmentOptions } from '@test/support/testEnvironment';
 
-async function openSettings(options?: WorldOptions) {
+async function openSettings(options?: EnvironmentOptions) {
   const app = await renderApp(options);
   await openTab('Settings');
   return app;
@@ -24,7 +31,7 @@ describe('Send Feedback', () => {
   it('opens the mail composer with the version', async () => {
     const { services } = await openSettings({ configure: ({ mail }) => (mail.isAvailable = true) });
 
-    await press('Send Feedback');
+    await pressControl('Send Feedback');
 
     expect(services.mail.drafts).toEqual([
       { recipient: 'feedback@skeg.example', subject: 'Skeg 1.2.3 feedback', body: '\n\nSkeg version 1.2.3' },
@@ -35,8 +42,8 @@ describe('Send Feedback', () => {
   it('offers the address to copy when there is no mail account', async () => {
     const { services } = await openSettings();
 
-    await press('Send Feedback');
-    await press('Copy');
+    await pressControl('Send Feedback');
+    await pressControl('Copy');
 
     expect(services.device.clipboardText).toBe('feedback@skeg.example');
     expect(getButton('Copied')).toBeOnTheScreen();
@@ -46,7 +53,7 @@ describe('Send Feedback', () => {
     const { services } = await openSettings();
     services.mail.compose = () => Promise.reject(new Error('No activity handles the intent'));
 
-    await press('Send Feedback');
+    await pressControl('Send Feedback');
 
     expect(screen.getByText('feedback@skeg.example')).toBeOnTheScreen();
   });
@@ -55,8 +62,8 @@ describe('Send Feedback', () => {
     const { services } = await openSettings();
     services.device.copyText = () => Promise.reject(new Error('Clipboard is unavailable'));
 
-    await press('Send Feedback');
-    await press('Copy');
+    await pressControl('Send Feedback');
+    await pressControl('Copy');
 
     expect(screen.getByText(/^Couldn't copy/)).toBeOnTheScreen();
   });
@@ -66,7 +73,7 @@ describe('location', () => {
   it('opens Now at the current position', async () => {
     await openSettings({ configure: ({ location }) => (location.position = PLACES.lothian) });
 
-    await press('Use current location');
+    await pressControl('Use current location');
 
     expect(getButton(/^Lothian, MD\..*Change launch$/)).toBeOnTheScreen();
   });
@@ -74,7 +81,7 @@ describe('location', () => {
   it('is busy until the fix times out, then says why', async () => {
     await openSettings({ configure: ({ location }) => (location.position = null) });
 
-    await press('Use current location');
+    await pressControl('Use current location');
     expect(getButton(/^Use current location/)).toBeBusy();
 
     await advanceTime(10 * SECOND_MS);
@@ -84,8 +91,8 @@ describe('location', () => {
   it('leads to the system settings when permission is denied', async () => {
     const { services } = await openSettings({ scenario: 'location-off' });
 
-    await press('Use current location');
-    await press(/Location is off for Skeg/);
+    await pressControl('Use current location');
+    await pressControl(/Location is off for Skeg/);
 
     expect(services.device.openedSettings).toBe('app');
   });
@@ -93,9 +100,9 @@ describe('location', () => {
   it('opens Now at a typed ZIP', async () => {
     await openSettings();
 
-    await press('Enter a ZIP, 21401');
+    await pressControl('Enter a ZIP, 21401');
     await typeText('ZIP code', '98101');
-    await press('See the forecast');
+    await pressControl('See the forecast');
 
     expect(getButton(/^Seattle, WA\..*Change launch$/)).toBeOnTheScreen();
   });
@@ -109,7 +116,7 @@ describe('units', () => {
   ])('%s summarizes the limits without changing them', async (unitsName, expected) => {
     const { store } = await openSettings();
 
-    await press(unitsName, 'radio');
+    await pressControl(unitsName, 'radio');
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
     expect(store.getState().limits).toEqual(DEFAULT_LIMITS);
@@ -121,7 +128,7 @@ describe('notifications', () => {
 
   async function openWithDeniedAlerts() {
     const app = await openSettings({ configure: ({ notifications }) => (notifications.isPermitted = false) });
-    await press('Alerts only while paddling', 'switch');
+    await pressControl('Alerts only while paddling', 'switch');
     return app;
   }
 
@@ -134,7 +141,7 @@ describe('notifications', () => {
   it('drops the warning when alerts are only for paddling again', async () => {
     await openWithDeniedAlerts();
 
-    await press('Alerts only while paddling', 'switch');
+    await pressControl('Alerts only while paddling', 'switch');
 
     expect(screen.queryByText(DENIED_TITLE)).toBeNull();
   });
@@ -161,7 +168,7 @@ describe('notifications', () => {
 it('opens About, with the disclaimer, what is not checked, the credits and the version', async () => {
   await openSettings();
 
-  await press('About and disclaimer');
+  await pressControl('About and disclaimer');
 
   for (const text of [
     'A planning aid only',

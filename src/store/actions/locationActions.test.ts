@@ -1,6 +1,6 @@
 import { PLACES } from '@test/fakes/FakeZipResolver';
 import { seedGpsLocation } from '@test/fakes/scenarios/locationScenarios';
-import { createTestStore, getActiveLocation } from '@test/support/testWorld';
+import { createTestStore, getActiveLocation } from '@test/support/testEnvironment';
 
 import { type AppStore, createAppStore } from '../createAppStore';
 

@@ -2,16 +2,16 @@ import { offsetCoordinates } from '@/domain/geo';
 import { PLACES } from '@test/fakes/FakeZipResolver';
 import { buildAlertFeature } from '@test/fakes/nws/alertBodies';
 import { seedGpsLocation } from '@test/fakes/scenarios/locationScenarios';
-import { createTestStore, getActiveLocation, settle } from '@test/support/testWorld';
+import { advanceUntilSettled, createTestStore, getActiveLocation } from '@test/support/testEnvironment';
 
 import { selectAlerts, selectIsOutsideUs } from '../selectors/alerts';
 
 const PARIS = { lat: 48.85, lon: 2.35 };
 
 async function createGpsStore(newPosition) {
-  const world = await createTestStore({ seed: seedGpsLocation });
-  world.services.location.position = newPosition;
-  return world;
+  const environment = await createTestStore({ seed: seedGpsLocation });
+  environment.services.location.position = newPosition;
+  return environment;
 }
 
 describe('the first fix', () => {
@@ -19,7 +19,7 @@ describe('the first fix', () => {
     const { services, store } = await createTestStore({ seed: null });
     services.location.position = { lat: 38.978456, lon: -76.492234 };
 
-    await settle(store.actions.activateCurrentPosition());
+    await advanceUntilSettled(store.actions.activateCurrentPosition());
 
     expect(getActiveLocation(store)).toMatchObject({
       lat: 38.978,
@@ -34,7 +34,7 @@ describe('the first fix', () => {
     const { store } = await createTestStore({ scenario: 'gps-timeout' });
     const startedAt = Date.now();
 
-    const failure = await settle(store.actions.activateCurrentPosition());
+    const failure = await advanceUntilSettled(store.actions.activateCurrentPosition());
 
     expect([failure, Date.now() - startedAt]).toEqual(['unavailable', 10_000]);
   });
@@ -43,7 +43,7 @@ describe('the first fix', () => {
     const { services, store } = await createTestStore({ seed: null });
     services.nws.failWith('dropped');
 
-    await settle(store.actions.activateCurrentPosition());
+    await advanceUntilSettled(store.actions.activateCurrentPosition());
 
     expect(getActiveLocation(store).zip).toBe('21401');
   });
@@ -52,7 +52,7 @@ describe('the first fix', () => {
     const { services, store } = await createTestStore({ seed: null });
     services.location.position = { lat: 67.9, lon: -152 };
 
-    await settle(store.actions.activateCurrentPosition());
+    await advanceUntilSettled(store.actions.activateCurrentPosition());
 
     expect(getActiveLocation(store)).toMatchObject({ lat: 67.9, zip: null });
   });
@@ -62,7 +62,7 @@ describe('outside the US', () => {
   it('uses the nearest ZIP within 25 miles', async () => {
     const { store } = await createTestStore({ scenario: 'near-border' });
 
-    await settle(store.actions.activateCurrentPosition());
+    await advanceUntilSettled(store.actions.activateCurrentPosition());
 
     expect(getActiveLocation(store)).toMatchObject({
       zip: '98281',
@@ -75,7 +75,7 @@ describe('outside the US', () => {
     const { services, store } = await createTestStore({ scenario: 'near-border' });
     services.location.position = { lat: 49.7, lon: -123.15 };
 
-    const failure = await settle(store.actions.activateCurrentPosition());
+    const failure = await advanceUntilSettled(store.actions.activateCurrentPosition());
 
     expect([failure, store.getState().locations.saved]).toEqual(['outsideUs', []]);
   });
@@ -84,7 +84,7 @@ describe('outside the US', () => {
     const { services, store } = await createGpsStore(PARIS);
     services.nws.isCovered = ({ lon }) => lon < 0;
 
-    await settle(store.actions.handleForeground());
+    await advanceUntilSettled(store.actions.handleForeground());
 
     expect(getActiveLocation(store).zip).toBe('21401');
     expect(selectIsOutsideUs(store.getState(), getActiveLocation(store))).toBe(true);
@@ -99,7 +99,7 @@ describe('on return to the foreground', () => {
     const { store } = await createGpsStore(offsetCoordinates(PLACES.annapolis, 0, distanceKm));
     const previousId = getActiveLocation(store).id;
 
-    await settle(store.actions.handleForeground());
+    await advanceUntilSettled(store.actions.handleForeground());
 
     expect(getActiveLocation(store).id !== previousId).toBe(expected);
   });
@@ -108,7 +108,7 @@ describe('on return to the foreground', () => {
     const { services, store } = await createGpsStore(PLACES.lothian);
     services.nws.failWith('dropped');
 
-    await settle(store.actions.handleForeground());
+    await advanceUntilSettled(store.actions.handleForeground());
 
     expect([getActiveLocation(store).zip, store.getState().position.status]).toEqual(['21401', 'moved']);
   });
@@ -117,16 +117,16 @@ describe('on return to the foreground', () => {
     const { services, store } = await createGpsStore(PLACES.lothian);
     services.location.isPermitted = false;
 
-    await settle(store.actions.handleForeground());
+    await advanceUntilSettled(store.actions.handleForeground());
 
     expect([getActiveLocation(store).zip, store.getState().position.status]).toEqual(['21401', 'denied']);
   });
 
   it('keeps the location during a session', async () => {
     const { store } = await createGpsStore(PLACES.lothian);
-    await settle(store.actions.startSession({ timeoutHours: 3, autoOffSunset: true }));
+    await advanceUntilSettled(store.actions.startSession({ timeoutHours: 3, autoOffSunset: true }));
 
-    await settle(store.actions.handleForeground());
+    await advanceUntilSettled(store.actions.handleForeground());
 
     expect(getActiveLocation(store).zip).toBe('21401');
   });
@@ -135,7 +135,7 @@ describe('on return to the foreground', () => {
     const { services, store } = await createTestStore();
     services.location.position = PLACES.seattle;
 
-    await settle(store.actions.handleForeground());
+    await advanceUntilSettled(store.actions.handleForeground());
 
     expect(getActiveLocation(store).zip).toBe('21401');
   });
@@ -143,11 +143,11 @@ describe('on return to the foreground', () => {
   it('keeps known alerts after a short move while the new ones fail to load', async () => {
     const { services, store } = await createGpsStore(PLACES.annapolis);
     services.nws.landAlerts = [buildAlertFeature({ event: 'Tornado Warning', severity: 'Extreme' })];
-    await settle(store.actions.refreshActiveLocation());
+    await advanceUntilSettled(store.actions.refreshActiveLocation());
     services.location.position = offsetCoordinates(PLACES.annapolis, 0, 1.3);
     services.nws.failWith('timeout', ['landAlerts']);
 
-    await settle(store.actions.handleForeground());
+    await advanceUntilSettled(store.actions.handleForeground());
 
     expect(getActiveLocation(store).lat).toBeGreaterThan(PLACES.annapolis.lat);
     expect(selectAlerts(store.getState(), getActiveLocation(store))).toMatchObject([
@@ -165,7 +165,7 @@ describe('on return to the foreground', () => {
     const previousId = getActiveLocation(store).id;
     await store.actions.updateLaunch(previousId, { waterTemperature: { tempF, enteredAt: Date.now() } });
 
-    await settle(store.actions.handleForeground());
+    await advanceUntilSettled(store.actions.handleForeground());
 
     expect(getActiveLocation(store).id).not.toBe(previousId);
     expect(getActiveLocation(store).waterTemperature?.tempF).toBe(expectedF);
@@ -173,11 +173,11 @@ describe('on return to the foreground', () => {
 
   it('stops saying "outside the US" for a typed ZIP', async () => {
     const { services, store } = await createTestStore({ scenario: 'outside-us', seed: undefined });
-    await settle(store.actions.activateCurrentPosition());
+    await advanceUntilSettled(store.actions.activateCurrentPosition());
     expect(store.getState().position.status).toBe('outsideUs');
     services.location.position = PLACES.annapolis;
 
-    await settle(store.actions.handleForeground());
+    await advanceUntilSettled(store.actions.handleForeground());
 
     expect(selectIsOutsideUs(store.getState(), getActiveLocation(store))).toBe(false);
   });
@@ -189,7 +189,7 @@ it('keeps a ZIP that was chosen while a requested fix was pending', async () => 
   const request = store.actions.activateCurrentPosition();
   await store.actions.activatePlace(PLACES.seattle);
 
-  await settle(request);
+  await advanceUntilSettled(request);
 
   expect(getActiveLocation(store).zip).toBe('98101');
 });

@@ -1,14 +1,19 @@
 import { MINUTE_MS } from '@/domain/time';
 import { buildAlertFeature } from '@test/fakes/nws/alertBodies';
 import { buildStation } from '@test/fakes/nws/stationBodies';
-import { createTestStore, getActiveLocation, settle, skipTime } from '@test/support/testWorld';
+import {
+  advanceUntilSettled,
+  createTestStore,
+  getActiveLocation,
+  skipTime,
+} from '@test/support/testEnvironment';
 
 import { selectRatedForecast } from '../selectors/forecast';
 
 async function createSessionStore() {
   const { services, store } = await createTestStore();
-  await settle(store.actions.startSession({ timeoutHours: 3, autoOffSunset: true }));
-  await settle(store.actions.checkConditions());
+  await advanceUntilSettled(store.actions.startSession({ timeoutHours: 3, autoOffSunset: true }));
+  await advanceUntilSettled(store.actions.checkConditions());
   return { services, store };
 }
 
@@ -33,7 +38,7 @@ it('announces the wind of a slow station in the same check', async () => {
   services.nws.intercept = ({ endpoint }, response) =>
     endpoint === 'observations' ? { ...response, delayMs: 5000 } : response;
 
-  await settle(store.actions.checkConditions());
+  await advanceUntilSettled(store.actions.checkConditions());
 
   expect(listDeliveredTitles(services)).toEqual(['Avoid now']);
 });
@@ -44,7 +49,7 @@ it('replaces a wind reading before it expires', async () => {
   });
   skipTime(16 * MINUTE_MS);
 
-  await settle(store.actions.handleTick());
+  await advanceUntilSettled(store.actions.handleTick());
 
   expect(selectRatedForecast(store.getState(), getActiveLocation(store)).upcomingSlots[0].rated.rating).toBe(
     'Avoid',

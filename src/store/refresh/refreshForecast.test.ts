@@ -3,13 +3,13 @@ import { DAY_MS, floorToHour, HOUR_MS } from '@/domain/time';
 import { PLACES } from '@test/fakes/FakeZipResolver';
 import { buildProblemResponse } from '@test/fakes/nws/protocol';
 import {
-  addLaunch,
+  addLaunchAndWait,
   refreshAfter,
   refreshDue,
   selectActive,
   takeRequestedEndpoints,
 } from '@test/support/storeTools';
-import { createTestStore, TEST_NOW } from '@test/support/testWorld';
+import { createTestStore, TEST_NOW } from '@test/support/testEnvironment';
 
 import { selectForecastStatus, selectRatedForecast } from '../selectors/forecast';
 import { selectCache } from '../selectors/locations';
@@ -21,10 +21,10 @@ function getCachedHour(store, time = floorToHour(Date.now())) {
 }
 
 /** A cached calm forecast, and a fake that now forecasts 20 mph. */
-async function createWindyWorld(options = {}) {
-  const world = await createTestStore(options);
-  world.services.nws.getWeather = () => ({ windMph: 20 });
-  return { ...world, nws: world.services.nws };
+async function createWindyEnvironment(options = {}) {
+  const environment = await createTestStore(options);
+  environment.services.nws.getWeather = () => ({ windMph: 20 });
+  return { ...environment, nws: environment.services.nws };
 }
 
 describe('conditions text', () => {
@@ -35,7 +35,7 @@ describe('conditions text', () => {
   });
 
   it('holds back a loaded grid for 1.5 seconds at most', async () => {
-    const { nws, store } = await createWindyWorld();
+    const { nws, store } = await createWindyEnvironment();
     nws.failWith('timeout', ['hourly']);
 
     void store.actions.refreshActiveLocation();
@@ -51,7 +51,7 @@ describe('updateTime', () => {
     ['takes a grid that is as old', 0, 20],
     ['takes a grid that is newer', HOUR_MS, 20],
   ])('%s', async (_, offsetMs, expectedWindMph) => {
-    const { nws, store } = await createWindyWorld();
+    const { nws, store } = await createWindyEnvironment();
     nws.updateTime = START_HOUR + offsetMs;
 
     await refreshAfter(store);
@@ -60,7 +60,7 @@ describe('updateTime', () => {
   });
 
   it('does not count a discarded grid as an update', async () => {
-    const { nws, store } = await createWindyWorld();
+    const { nws, store } = await createWindyEnvironment();
     nws.updateTime = START_HOUR - HOUR_MS;
 
     await refreshAfter(store);
@@ -69,7 +69,7 @@ describe('updateTime', () => {
   });
 
   it('takes the next current grid after a discarded one', async () => {
-    const { nws, store } = await createWindyWorld();
+    const { nws, store } = await createWindyEnvironment();
     nws.updateTime = START_HOUR - HOUR_MS;
     await refreshAfter(store);
     nws.updateTime = null;
@@ -80,7 +80,7 @@ describe('updateTime', () => {
   });
 
   it('replaces a cached grid that is dated in the future', async () => {
-    const { nws, store } = await createWindyWorld({
+    const { nws, store } = await createWindyEnvironment({
       configure: (services) => (services.nws.updateTime = START_HOUR + 365 * DAY_MS),
     });
     nws.updateTime = null;
@@ -100,7 +100,7 @@ describe('updateTime', () => {
 
 describe('a remapped cell', () => {
   it('is followed within the refresh that gets a 404', async () => {
-    const { nws, store } = await createWindyWorld();
+    const { nws, store } = await createWindyEnvironment();
     nws.landOffice = 'AKQ';
 
     await refreshAfter(store);
@@ -110,7 +110,7 @@ describe('a remapped cell', () => {
   });
 
   it('is taken although its updateTime is older than the cached one', async () => {
-    const { nws, store } = await createWindyWorld();
+    const { nws, store } = await createWindyEnvironment();
     Object.assign(nws, { landOffice: 'AKQ', updateTime: START_HOUR - HOUR_MS });
 
     await refreshAfter(store);
@@ -119,7 +119,7 @@ describe('a remapped cell', () => {
   });
 
   it('is found after 24 hours while the old URL still answers', async () => {
-    const { nws, store } = await createWindyWorld();
+    const { nws, store } = await createWindyEnvironment();
     nws.intercept = (_, response) => ({ ...response, body: response.body.replaceAll('/LWX/', '/LWX/0') });
 
     await refreshAfter(store, DAY_MS + 1);
@@ -128,7 +128,7 @@ describe('a remapped cell', () => {
   });
 
   it('is not looked for by repeating a request that got a 404', async () => {
-    const { nws, store } = await createWindyWorld();
+    const { nws, store } = await createWindyEnvironment();
     nws.failWith(buildProblemResponse(404), ['grid']);
 
     await refreshAfter(store);
@@ -137,7 +137,7 @@ describe('a remapped cell', () => {
   });
 
   it('does not put a known cell outside coverage when every URL answers 404', async () => {
-    const { nws, store } = await createWindyWorld();
+    const { nws, store } = await createWindyEnvironment();
     nws.failWith(buildProblemResponse(404));
 
     await refreshAfter(store);
@@ -150,7 +150,7 @@ describe('when only the hourly text loads', () => {
   const failGrid = (nws) => nws.failWith(buildProblemResponse(500), ['grid']);
 
   it('keeps a stale grid', async () => {
-    const { nws, store } = await createWindyWorld();
+    const { nws, store } = await createWindyEnvironment();
     failGrid(nws);
 
     await refreshAfter(store, 2 * DAY_MS);
@@ -159,7 +159,7 @@ describe('when only the hourly text loads', () => {
   });
 
   it('replaces a grid whose hours have all passed', async () => {
-    const { nws, store } = await createWindyWorld();
+    const { nws, store } = await createWindyEnvironment();
     failGrid(nws);
 
     await refreshAfter(store, 9 * DAY_MS);
@@ -172,7 +172,7 @@ describe('when only the hourly text loads', () => {
     services.nws.getWeather = () => ({ shortForecast: 'Chance Showers And Thunderstorms' });
     failGrid(services.nws);
 
-    await addLaunch(store);
+    await addLaunchAndWait(store);
 
     expect(selectActive(store, selectRatedForecast).upcomingSlots[0].rated.rating).toBe('Avoid');
   });
@@ -180,8 +180,8 @@ describe('when only the hourly text loads', () => {
   it('gives way to a grid with an older updateTime', async () => {
     const { services, store } = await createTestStore({ seed: null });
     failGrid(services.nws);
-    await addLaunch(store);
-    services.nws.recover();
+    await addLaunchAndWait(store);
+    services.nws.clearFailures();
     services.nws.updateTime = START_HOUR - HOUR_MS;
 
     await refreshDue(store);
@@ -192,7 +192,7 @@ describe('when only the hourly text loads', () => {
 
 describe('hours that the new series omits', () => {
   it("are kept when they are today's earlier hours", async () => {
-    const { store } = await createWindyWorld();
+    const { store } = await createWindyEnvironment();
 
     await refreshAfter(store, 10 * HOUR_MS);
 
@@ -200,7 +200,7 @@ describe('hours that the new series omits', () => {
   });
 
   it('are not passed off as fresh from the current hour on', async () => {
-    const { nws, store } = await createWindyWorld();
+    const { nws, store } = await createWindyEnvironment();
     nws.getWeather = ({ hourOffset }) => (hourOffset < 4 ? null : {});
 
     await refreshAfter(store);
@@ -210,14 +210,14 @@ describe('hours that the new series omits', () => {
 });
 
 it('never stores a late response under the location that is now active', async () => {
-  const { nws, store } = await createWindyWorld();
+  const { nws, store } = await createWindyEnvironment();
   nws.intercept = (_, response) => ({ ...response, delayMs: 5000 });
   void store.actions.refreshActiveLocation();
   await jest.advanceTimersByTimeAsync(0);
-  nws.recover();
+  nws.clearFailures();
   nws.getWeather = () => ({ windMph: 3 });
 
-  await addLaunch(store, PLACES.boulder);
+  await addLaunchAndWait(store, PLACES.boulder);
 
   expect(getCachedHour(store).windMph).toBe(3);
 });

@@ -2,16 +2,16 @@ import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { PLACES } from '@test/fakes/FakeZipResolver';
 import { buildStation } from '@test/fakes/nws/stationBodies';
 import { seedGpsLocation } from '@test/fakes/scenarios/locationScenarios';
-import { configureShore } from '@test/faults/shoreWorld';
+import { configureShore } from '@test/faults/shoreEnvironment';
 import {
-  addLaunch,
+  addLaunchAndWait,
   refreshAfter,
-  restart,
+  restartStore,
   runToIdle,
   selectActive,
   takeRequestedEndpoints,
 } from '@test/support/storeTools';
-import { createTestStore, createWorld, skipTime } from '@test/support/testWorld';
+import { createTestEnvironment, createTestStore, skipTime } from '@test/support/testEnvironment';
 
 import { selectRatedForecast } from '../selectors/forecast';
 import { selectCache } from '../selectors/locations';
@@ -29,38 +29,40 @@ async function countRoundTrips({ services, store }, start: () => Promise<unknown
 
 describe('sequential round trips before the first rating', () => {
   it('are 0 on reopen', async () => {
-    const services = await createWorld({ configure: configureShore });
+    const services = await createTestEnvironment({ configure: configureShore });
     skipTime(45 * MINUTE_MS);
 
-    const store = await restart(services);
+    const store = await restartStore(services);
 
     expect(selectActive(store, selectRatedForecast).hasForecast).toBe(true);
     expect(services.nws.requests).toEqual([]);
   });
 
   it('are 1 on refresh', async () => {
-    const world = await createTestStore({ configure: configureShore });
+    const environment = await createTestStore({ configure: configureShore });
 
-    expect(await countRoundTrips(world, world.store.actions.refreshActiveLocation)).toBe(1);
+    expect(await countRoundTrips(environment, environment.store.actions.refreshActiveLocation)).toBe(1);
   });
 
   it('are 1 on the refresh that also confirms the cell', async () => {
-    const world = await createTestStore({ configure: configureShore });
+    const environment = await createTestStore({ configure: configureShore });
     skipTime(DAY_MS + 1);
 
-    expect(await countRoundTrips(world, world.store.actions.handleForeground)).toBe(1);
+    expect(await countRoundTrips(environment, environment.store.actions.handleForeground)).toBe(1);
   });
 
   it('are 2 for a new ZIP', async () => {
-    const world = await createTestStore({ configure: configureShore, seed: null });
+    const environment = await createTestStore({ configure: configureShore, seed: null });
 
-    expect(await countRoundTrips(world, () => world.store.actions.addLaunch(PLACES.annapolis))).toBe(2);
+    expect(
+      await countRoundTrips(environment, () => environment.store.actions.addLaunch(PLACES.annapolis)),
+    ).toBe(2);
   });
 
   it('are 2 for a new GPS position', async () => {
-    const world = await createTestStore({ configure: configureShore, seed: null });
+    const environment = await createTestStore({ configure: configureShore, seed: null });
 
-    expect(await countRoundTrips(world, world.store.actions.activateCurrentPosition)).toBe(2);
+    expect(await countRoundTrips(environment, environment.store.actions.activateCurrentPosition)).toBe(2);
   });
 });
 
@@ -75,9 +77,9 @@ describe('a routine refresh', () => {
 
   it('adds one request each for a marine zone, a marine cell and a second station', async () => {
     const { services, store } = await createTestStore({
-      configure(world) {
-        configureShore(world);
-        world.nws.stations = [
+      configure(fakes) {
+        configureShore(fakes);
+        fakes.nws.stations = [
           buildStation({ id: 'K1', distanceMi: 1, pressureMb: null }),
           buildStation({ id: 'K2', distanceMi: 2, pressureMb: null, windMph: 9 }),
           buildStation({ id: 'K3', distanceMi: 3 }),
@@ -117,7 +119,7 @@ describe('a routine refresh', () => {
     const { services, store } = await createTestStore();
     services.nws.failWith('dropped', ['landAlerts']);
     await runToIdle(store.actions.refreshActiveLocation());
-    services.nws.recover();
+    services.nws.clearFailures();
     takeRequestedEndpoints(services.nws);
 
     await refreshAfter(store, MINUTE_MS);
@@ -161,7 +163,7 @@ describe('concurrent triggers', () => {
 
   it('share one first load', async () => {
     const single = await createTestStore({ configure: configureShore, seed: null });
-    await addLaunch(single.store);
+    await addLaunchAndWait(single.store);
     const { services, store } = await createTestStore({ configure: configureShore, seed: null });
 
     await runToIdle(
@@ -176,11 +178,11 @@ it.each([
   ['a ZIP', undefined],
   ['an unmoved GPS position', seedGpsLocation],
 ])('looks up no ZIP on reopening at %s', async (_, seed) => {
-  const services = await createWorld({ seed });
+  const services = await createTestEnvironment({ seed });
   const findByZip = jest.spyOn(services.zipResolver, 'findByZip');
   const findNearestZip = jest.spyOn(services.zipResolver, 'findNearestZip');
 
-  await refreshAfter(await restart(services));
+  await refreshAfter(await restartStore(services));
 
   expect(findByZip).not.toHaveBeenCalled();
   expect(findNearestZip).not.toHaveBeenCalled();

@@ -36,19 +36,19 @@ function isDue(
   return isOlderThan(fetchedAt, isAlertFeed ? ALERTS_MAX_AGE_MS : FORECAST_MAX_AGE_MS, Date.now());
 }
 
-async function loadForecast(refresh: Refresh): Promise<void> {
+async function refreshForecastIfDue(refresh: Refresh): Promise<void> {
   const { forecast } = selectCache(refresh.context.getState(), refresh.location);
   const gridFetchedAt = forecast?.source === 'grid' ? forecast.fetchedAt : undefined;
   if (isDue(refresh, 'forecast', gridFetchedAt) || !hasCell(refresh))
     await refreshForecast(refresh.context, refresh.location);
 }
 
-async function loadAlertFeed(refresh: Refresh, name: AlertFeedName): Promise<void> {
+async function refreshAlertFeedIfDue(refresh: Refresh, name: AlertFeedName): Promise<void> {
   const feed = selectCurrentFeed(refresh.context.getState(), refresh.location, name);
   if (isDue(refresh, name, feed?.fetchedAt)) await refreshAlertFeed(refresh.context, refresh.location, name);
 }
 
-async function loadMarineSources(refresh: Refresh): Promise<void> {
+async function refreshMarineSourcesIfDue(refresh: Refresh): Promise<void> {
   const { context, location } = refresh;
   const gridUrl = selectMarineGridUrl(context.getState(), location);
   const isGridDue = isDue(
@@ -57,16 +57,16 @@ async function loadMarineSources(refresh: Refresh): Promise<void> {
     selectCache(context.getState(), location).marineForecast?.fetchedAt,
   );
   await Promise.all([
-    loadAlertFeed(refresh, 'marineAlerts'),
+    refreshAlertFeedIfDue(refresh, 'marineAlerts'),
     gridUrl && isGridDue && refreshMarineForecast(context, location, gridUrl),
   ]);
 }
 
 /** Probing waits for `landLoads`, so that it never delays the first rating. */
-async function loadWater(refresh: Refresh, landLoads: Promise<unknown>): Promise<void> {
+async function refreshWaterIfDue(refresh: Refresh, landLoads: Promise<unknown>): Promise<void> {
   const { context, location } = refresh;
   // With no detection this loads nothing, and an expired one still serves this refresh.
-  await loadMarineSources(refresh);
+  await refreshMarineSourcesIfDue(refresh);
   const { water } = selectCache(context.getState(), location);
   if (water && (water.expiresAt > Date.now() || refresh.scope === 'alerts')) return;
 
@@ -76,11 +76,11 @@ async function loadWater(refresh: Refresh, landLoads: Promise<unknown>): Promise
   if (detected === water) return;
   await Promise.all([
     detected?.landPoint && refreshAlertFeed(context, location, 'landAlerts'),
-    loadMarineSources({ ...refresh, scope: 'all' }),
+    refreshMarineSourcesIfDue({ ...refresh, scope: 'all' }),
   ]);
 }
 
-async function loadObservations(refresh: Refresh, forecastLoad: Promise<void>): Promise<void> {
+async function refreshObservationsIfDue(refresh: Refresh, forecastLoad: Promise<void>): Promise<void> {
   const { context, location } = refresh;
   if (!hasCell(refresh)) await forecastLoad;
   const { observations } = selectCache(context.getState(), location);
@@ -101,9 +101,9 @@ export async function refreshSources(
   scope: RefreshScope,
 ): Promise<void> {
   const refresh = { context, location, scope };
-  const forecastLoad = loadForecast(refresh);
-  const landLoads = Promise.all([forecastLoad, loadAlertFeed(refresh, 'landAlerts')]);
-  const observationsLoad = loadObservations(refresh, forecastLoad);
-  await Promise.all([landLoads, loadWater(refresh, landLoads)]);
+  const forecastLoad = refreshForecastIfDue(refresh);
+  const landLoads = Promise.all([forecastLoad, refreshAlertFeedIfDue(refresh, 'landAlerts')]);
+  const observationsLoad = refreshObservationsIfDue(refresh, forecastLoad);
+  await Promise.all([landLoads, refreshWaterIfDue(refresh, landLoads)]);
   await withTimeout(observationsLoad, OBSERVATIONS_TIMEOUT_MS);
 }

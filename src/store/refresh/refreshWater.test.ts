@@ -3,16 +3,16 @@ import { PLACES } from '@test/fakes/FakeZipResolver';
 import { buildAlertFeature } from '@test/fakes/nws/alertBodies';
 import { buildProblemResponse } from '@test/fakes/nws/protocol';
 import { isOnBay } from '@test/fakes/scenarios/scenario';
-import { configureShore } from '@test/faults/shoreWorld';
+import { configureShore } from '@test/faults/shoreEnvironment';
 import {
-  addLaunch,
+  addLaunchAndWait,
   refreshAfter,
-  restart,
+  restartStore,
   runToIdle,
   selectActive,
   takeRequestedEndpoints,
 } from '@test/support/storeTools';
-import { createTestStore, getActiveLocation } from '@test/support/testWorld';
+import { createTestStore, getActiveLocation } from '@test/support/testEnvironment';
 
 import { selectAlertCheck, selectAlerts } from '../selectors/alerts';
 import { selectForecastStatus, selectRatedForecast } from '../selectors/forecast';
@@ -39,7 +39,7 @@ describe('water detection', () => {
       return { ...response, delayMs: endpoint === 'grid' ? 3000 : 0 };
     };
 
-    await addLaunch(store);
+    await addLaunchAndWait(store);
 
     expect(hadRatingByPointRequest).toEqual([false, ...Array(16).fill(true)]);
   });
@@ -61,7 +61,7 @@ describe('water detection', () => {
   ])('%s', async (_, delayMs, expectedCount) => {
     const { services } = await createTestStore();
 
-    await refreshAfter(await restart(services), delayMs);
+    await refreshAfter(await restartStore(services), delayMs);
 
     expect(countPointRequests(services.nws)).toBe(expectedCount);
   });
@@ -111,7 +111,7 @@ describe('water detection', () => {
     const { services, store } = await createTestStore({ seed: null });
     services.nws.failWith(buildProblemResponse(503), ['points']);
 
-    await addLaunch(store, PLACES.boulder);
+    await addLaunchAndWait(store, PLACES.boulder);
 
     expect(selectActive(store, selectAlertCheck).status).toBe('checked');
   });
@@ -121,7 +121,7 @@ describe('a launch on the water', () => {
   it('lists the alerts of the water and of the nearest land', async () => {
     const { store } = await createTestStore({ configure: configureShore, seed: null });
 
-    await addLaunch(store, BAY_POINT);
+    await addLaunchAndWait(store, BAY_POINT);
 
     expect(listAlertEvents(store)).toEqual(['Flood Watch', 'Small Craft Advisory']);
     expect(selectActive(store, selectAlertCheck).status).toBe('checked');
@@ -130,7 +130,7 @@ describe('a launch on the water', () => {
   it('never requests the hourly text, which NWS does not have', async () => {
     const { services, store } = await createTestStore({ configure: configureShore, seed: null });
 
-    await addLaunch(store, BAY_POINT);
+    await addLaunchAndWait(store, BAY_POINT);
 
     expect(takeRequestedEndpoints(services.nws)).not.toContain('hourly');
   });
@@ -139,7 +139,7 @@ describe('a launch on the water', () => {
     const { services, store } = await createTestStore({ configure: configureShore, seed: null });
     services.nws.failWith('dropped', ['marineAlerts']);
 
-    await addLaunch(store, BAY_POINT);
+    await addLaunchAndWait(store, BAY_POINT);
 
     expect(listAlertEvents(store)).toContain('Small Craft Advisory');
   });

@@ -3,7 +3,7 @@ import { PLACES } from '@test/fakes/FakeZipResolver';
 import { buildProblemResponse } from '@test/fakes/nws/protocol';
 import { reopenStore, setClock } from '@test/support/paddling';
 import { configureBay, forceRefresh } from '@test/support/storeTools';
-import { createTestStore, getActiveLocation, skipTime, TEST_NOW } from '@test/support/testWorld';
+import { createTestStore, getActiveLocation, skipTime, TEST_NOW } from '@test/support/testEnvironment';
 
 import { selectAlertCheck, selectIsOutsideUs } from './alerts';
 import type { AppStore } from '../createAppStore';

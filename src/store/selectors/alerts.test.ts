@@ -3,7 +3,12 @@ import { PLACES } from '@test/fakes/FakeZipResolver';
 import { parseClockTime, setClock } from '@test/support/paddling';
 import { buildSmallCraftAdvisory, buildTornadoWarning } from '@test/support/sampleAlerts';
 import { configureBay, forceRefresh } from '@test/support/storeTools';
-import { createTestStore, getActiveLocation, settle, skipTime } from '@test/support/testWorld';
+import {
+  advanceUntilSettled,
+  createTestStore,
+  getActiveLocation,
+  skipTime,
+} from '@test/support/testEnvironment';
 
 import { selectAlerts } from './alerts';
 import { selectRatedForecast } from './forecast';
@@ -35,7 +40,7 @@ describe('selectAlerts', () => {
     services.nws.landAlerts = [buildTornadoWarning()];
     services.nws.marineAlerts = [buildSmallCraftAdvisory()];
 
-    await settle(store.actions.activateCurrentPosition());
+    await advanceUntilSettled(store.actions.activateCurrentPosition());
 
     expect(listEvents(store)).toEqual(['Tornado Warning', 'Small Craft Advisory']);
   });
@@ -90,7 +95,7 @@ describe('selectAlerts', () => {
     await forceRefresh(store);
     expect(listRatings(store)[0]).toBe('Avoid');
 
-    services.nws.recover();
+    services.nws.clearFailures();
     await forceRefresh(store);
     expect(listEvents(store)).toEqual([]);
   });

@@ -1,8 +1,19 @@
 import { DEFAULT_LIMITS } from '@/domain/limits';
 import { PLACES } from '@test/fakes/FakeZipResolver';
-import { configureShore } from '@test/faults/shoreWorld';
-import { addLaunch, refreshAfter, restart, runToIdle, selectActive } from '@test/support/storeTools';
-import { createTestStore, createWorld, getActiveLocation, skipTime } from '@test/support/testWorld';
+import { configureShore } from '@test/faults/shoreEnvironment';
+import {
+  addLaunchAndWait,
+  refreshAfter,
+  restartStore,
+  runToIdle,
+  selectActive,
+} from '@test/support/storeTools';
+import {
+  createTestEnvironment,
+  createTestStore,
+  getActiveLocation,
+  skipTime,
+} from '@test/support/testEnvironment';
 
 import { getCacheRecordKey } from './recordFormat';
 import { selectRatedForecast } from '../selectors/forecast';
@@ -18,9 +29,9 @@ function listKeysOf({ items }, locationId: string) {
 describe('saving', () => {
   it('restores every cache after a restart', async () => {
     const { services, store } = await createTestStore({ configure: configureShore, seed: null });
-    await addLaunch(store);
+    await addLaunchAndWait(store);
 
-    expect(selectActive(await restart(services), selectCache)).toEqual(selectActive(store, selectCache));
+    expect(selectActive(await restartStore(services), selectCache)).toEqual(selectActive(store, selectCache));
   });
 
   it('writes only the record that changed', async () => {
@@ -43,7 +54,7 @@ describe('saving', () => {
   it('stores 10 open-water launches with a full week each in under 2 MB', async () => {
     const { services, store } = await createTestStore({ scenario: 'five-alerts', seed: null });
     for (let index = 0; index < 10; index++)
-      await addLaunch(store, { ...PLACES.annapolis, lat: 38.95 + index / 100 });
+      await addLaunchAndWait(store, { ...PLACES.annapolis, lat: 38.95 + index / 100 });
 
     const entries = [...services.storage.items];
 
@@ -71,7 +82,7 @@ describe('a failed write', () => {
 
     await store.actions.updatePreferences({ units: 'metric' });
 
-    expect((await restart(services)).getState().preferences.units).toBe('metric');
+    expect((await restartStore(services)).getState().preferences.units).toBe('metric');
   });
 
   it('is made up by the next save', async () => {
@@ -81,15 +92,15 @@ describe('a failed write', () => {
     await store.actions.saveChanges();
 
     expect(store.getState().hasWriteFailure).toBe(false);
-    expect((await restart(services)).getState().limits).toEqual(NEW_LIMITS);
+    expect((await restartStore(services)).getState().limits).toEqual(NEW_LIMITS);
   });
 });
 
 describe('an unreadable user record', () => {
   async function openWithNewerLimits() {
-    const services = await createWorld();
+    const services = await createTestEnvironment();
     services.storage.items.set('skeg/limits', NEWER_RECORD);
-    return { services, storage: services.storage, store: await restart(services) };
+    return { services, storage: services.storage, store: await restartStore(services) };
   }
 
   it('stays untouched while the user leaves it alone', async () => {
@@ -107,7 +118,7 @@ describe('an unreadable user record', () => {
     await store.actions.setLimits(NEW_LIMITS);
 
     expect(store.getState().unreadableRecords).toEqual([]);
-    expect((await restart(services)).getState().limits).toEqual(NEW_LIMITS);
+    expect((await restartStore(services)).getState().limits).toEqual(NEW_LIMITS);
   });
 
   it('keeps its raw text under a side key, through later changes too', async () => {
@@ -132,9 +143,9 @@ describe('an unreadable user record', () => {
 });
 
 it('still reports unreadable preferences after the disclaimer is accepted again', async () => {
-  const services = await createWorld();
+  const services = await createTestEnvironment();
   services.storage.items.set('skeg/preferences', NEWER_RECORD);
-  const store = await restart(services);
+  const store = await restartStore(services);
 
   await store.actions.updatePreferences({ disclaimerAccepted: true });
 
@@ -155,7 +166,7 @@ describe('a removed launch', () => {
     const { services, store: earlierStore } = await createTestStore({ scenario: 'launches' });
     const { id } = getActiveLocation(earlierStore);
     services.storage.items.set(getCacheRecordKey(id, 'forecast'), '{');
-    const store = await restart(services);
+    const store = await restartStore(services);
 
     await runToIdle(store.actions.removeLaunch(id));
 
@@ -189,7 +200,7 @@ describe('a removed launch', () => {
 
     await runToIdle(store.actions.undoRemoveLaunch());
 
-    expect(selectActive(await restart(services), selectRatedForecast).hasForecast).toBe(true);
+    expect(selectActive(await restartStore(services), selectRatedForecast).hasForecast).toBe(true);
   });
 });
 
@@ -199,7 +210,7 @@ it('removes the caches of an unreadable locations record when that record is rep
   services.storage.items.set('skeg/locations', '{');
   skipTime(1000);
 
-  await addLaunch(await restart(services));
+  await addLaunchAndWait(await restartStore(services));
 
   expect(lostIds.flatMap((id) => listKeysOf(services.storage, id))).toEqual([]);
 });

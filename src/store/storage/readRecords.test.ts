@@ -1,8 +1,8 @@
 import { DEFAULT_LIMITS } from '@/domain/limits';
-import { configureShore } from '@test/faults/shoreWorld';
+import { configureShore } from '@test/faults/shoreEnvironment';
 import { seedEveryRecord } from '@test/support/storedRecords';
-import { refreshDue, restart, selectActive } from '@test/support/storeTools';
-import { createTestStore, createWorld, getActiveLocation } from '@test/support/testWorld';
+import { refreshDue, restartStore, selectActive } from '@test/support/storeTools';
+import { createTestEnvironment, createTestStore, getActiveLocation } from '@test/support/testEnvironment';
 
 import { createAppStore } from '../createAppStore';
 import { selectRatedForecast } from '../selectors/forecast';
@@ -11,12 +11,15 @@ import { DEFAULT_USER_RECORDS } from '../state';
 import { CACHE_NAMES, USER_RECORD_NAMES } from './readRecords';
 import { getCacheRecordKey, getUserRecordKey } from './recordFormat';
 
-const DAMAGES = [
-  { damage: 'corrupt', apply: () => '\u0000garbage' },
-  { damage: 'truncated', apply: (text) => text.slice(0, -5) },
-  { damage: 'empty', apply: () => '' },
-  { damage: 'wrongly shaped', apply: () => '{"version":1,"data":{"fetchedAt":"yesterday"}}' },
-  { damage: 'newer-version', apply: (text) => JSON.stringify({ ...JSON.parse(text), version: 99 }) },
+const CORRUPTIONS = [
+  { corruption: 'corrupt', corruptText: () => '\u0000garbage' },
+  { corruption: 'truncated', corruptText: (text) => text.slice(0, -5) },
+  { corruption: 'empty', corruptText: () => '' },
+  { corruption: 'wrongly shaped', corruptText: () => '{"version":1,"data":{"fetchedAt":"yesterday"}}' },
+  {
+    corruption: 'newer-version',
+    corruptText: (text) => JSON.stringify({ ...JSON.parse(text), version: 99 }),
+  },
 ];
 
 const OPTIONS = { configure: configureShore, seed: seedEveryRecord };
@@ -29,16 +32,16 @@ function getRecords(store) {
   };
 }
 
-describe.each(DAMAGES)('a $damage record', ({ apply }) => {
-  async function restartWithDamage(getKey: (locationId: string) => string) {
+describe.each(CORRUPTIONS)('a $corruption record', ({ corruptText }) => {
+  async function restartWithCorruptedRecord(getKey: (locationId: string) => string) {
     const { services, store: intactStore } = await createTestStore(OPTIONS);
     const key = getKey(getActiveLocation(intactStore).id);
-    services.storage.items.set(key, apply(services.storage.items.get(key)));
-    return { intactStore, store: await restart(services) };
+    services.storage.items.set(key, corruptText(services.storage.items.get(key)));
+    return { intactStore, store: await restartStore(services) };
   }
 
   it.each(USER_RECORD_NAMES)('of %s is reported, and is the only user record reset', async (name) => {
-    const { intactStore, store } = await restartWithDamage(() => getUserRecordKey(name));
+    const { intactStore, store } = await restartWithCorruptedRecord(() => getUserRecordKey(name));
 
     expect(store.getState().unreadableRecords).toEqual([name]);
     expect(getRecords(store)).toEqual({
@@ -49,7 +52,7 @@ describe.each(DAMAGES)('a $damage record', ({ apply }) => {
   });
 
   it.each(CACHE_NAMES)('of the %s cache is the only record lost', async (name) => {
-    const { intactStore, store } = await restartWithDamage((id) => getCacheRecordKey(id, name));
+    const { intactStore, store } = await restartWithCorruptedRecord((id) => getCacheRecordKey(id, name));
 
     expect(getRecords(store)).toEqual({
       ...getRecords(intactStore),
@@ -63,16 +66,16 @@ describe.each(DAMAGES)('a $damage record', ({ apply }) => {
 it.each(CACHE_NAMES)('fetches an unreadable %s cache again', async (name) => {
   const { services, store: earlierStore } = await createTestStore(OPTIONS);
   services.storage.items.set(getCacheRecordKey(getActiveLocation(earlierStore).id, name), '{');
-  const store = await restart(services);
+  const store = await restartStore(services);
 
   await refreshDue(store);
 
-  expect(selectActive(await restart(services), selectCache)[name]).toBeDefined();
+  expect(selectActive(await restartStore(services), selectCache)[name]).toBeDefined();
 });
 
 describe('a failed read of a user record', () => {
   async function failToHydrate() {
-    const services = await createWorld(OPTIONS);
+    const services = await createTestEnvironment(OPTIONS);
     services.storage.shouldFailRead = (key) => key === getUserRecordKey('limits');
     const store = createAppStore(services);
     await store.actions.hydrate().catch(() => undefined);
@@ -106,16 +109,16 @@ describe('a failed read of a user record', () => {
 });
 
 it('opens the user records when no cache can be read', async () => {
-  const services = await createWorld(OPTIONS);
+  const services = await createTestEnvironment(OPTIONS);
   services.storage.shouldFailRead = (key) => key.includes('/cache');
 
-  const store = await restart(services);
+  const store = await restartStore(services);
 
   expect(store.getState()).toMatchObject({ hydration: 'ready', limits: { windCaution: 8 } });
 });
 
 it("is ready with the active launch's rating before the other launches are read", async () => {
-  const services = await createWorld({ scenario: 'launches' });
+  const services = await createTestEnvironment({ scenario: 'launches' });
   const store = createAppStore(services);
   const readyStates = [];
   store.subscribe((state) => state.hydration === 'ready' && readyStates.push(state));

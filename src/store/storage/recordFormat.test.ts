@@ -1,10 +1,10 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { configureShore } from '@test/faults/shoreWorld';
+import { configureShore } from '@test/faults/shoreEnvironment';
 import { seedEveryRecord } from '@test/support/storedRecords';
-import { restart, selectActive } from '@test/support/storeTools';
-import { createWorld, getActiveLocation } from '@test/support/testWorld';
+import { restartStore, selectActive } from '@test/support/storeTools';
+import { createTestEnvironment, getActiveLocation } from '@test/support/testEnvironment';
 
 import { selectAlerts } from '../selectors/alerts';
 import { selectRatedForecast } from '../selectors/forecast';
@@ -26,7 +26,7 @@ function getSnapshotPath(version: number) {
 }
 
 async function writeCurrentSnapshot() {
-  const { storage } = await createWorld({
+  const { storage } = await createTestEnvironment({
     configure(services) {
       configureShore(services);
       // Three hours keep the file small, and the last gives the session a worsening to schedule.
@@ -43,10 +43,10 @@ async function writeCurrentSnapshot() {
 
 async function openSnapshot(version: number) {
   const snapshot = JSON.parse(readFileSync(getSnapshotPath(version), 'utf8'));
-  const services = await createWorld({ seed: null });
+  const services = await createTestEnvironment({ seed: null });
   for (const [key, record] of Object.entries(snapshot))
     services.storage.items.set(key, JSON.stringify(record));
-  return { snapshot, store: await restart(services) };
+  return { snapshot, store: await restartStore(services) };
 }
 
 beforeAll(async () => {

@@ -35,7 +35,7 @@ export interface NwsRequest {
 
 export type Interceptor = (request: NwsRequest, response: HttpResponse) => NwsResponse;
 
-function parsePoint(text: string): Coordinates {
+function parseCoordinates(text: string): Coordinates {
   const [lat = NaN, lon = NaN] = text.split(',').map(Number);
   return { lat, lon };
 }
@@ -70,7 +70,7 @@ export class FakeNws {
       !endpoints || endpoints.includes(endpoint) ? failure : response;
   }
 
-  recover() {
+  clearFailures() {
     this.intercept = (_, response) => response;
   }
 
@@ -89,7 +89,7 @@ export class FakeNws {
 
     switch (endpoint) {
       case 'points':
-        return this.buildPointResponse(url.origin, parsePoint(name));
+        return this.buildPointResponse(url.origin, parseCoordinates(name));
       case 'grid':
       case 'marineGrid':
         return buildJsonResponse(
@@ -107,7 +107,7 @@ export class FakeNws {
           : buildProblemResponse(404, 'NotFound');
       }
       case 'landAlerts':
-        return this.buildPointAlertsResponse(parsePoint(url.searchParams.get('point') ?? ''));
+        return this.buildPointAlertsResponse(parseCoordinates(url.searchParams.get('point') ?? ''));
       case 'marineAlerts':
         return buildJsonResponse({ features: this.marineAlerts });
     }

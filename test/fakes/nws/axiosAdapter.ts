@@ -2,7 +2,7 @@ import { type AxiosAdapter, AxiosError } from 'axios';
 
 import type { NwsHandler, NwsResponse } from './protocol';
 
-function waitFor(delayMs: number) {
+function waitForDelay(delayMs: number) {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
@@ -19,10 +19,10 @@ export function createAxiosAdapter(handleRequest: NwsHandler): AxiosAdapter {
     const timeoutMs = config.timeout ?? 0;
     if (reply === 'dropped') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     if (reply === 'timeout' || (reply.delayMs ?? 0) >= timeoutMs) {
-      await waitFor(timeoutMs);
+      await waitForDelay(timeoutMs);
       throw new AxiosError(`timeout of ${timeoutMs}ms exceeded`, AxiosError.ECONNABORTED, config);
     }
-    if (reply.delayMs) await waitFor(reply.delayMs);
+    if (reply.delayMs) await waitForDelay(reply.delayMs);
 
     const response = {
       status: reply.status,

@@ -19,7 +19,7 @@ async function seedWithoutCache(store: AppStore) {
   store.setState({ caches: {} });
 }
 
-function disconnect({ nws }: FakeServices) {
+function dropConnections({ nws }: FakeServices) {
   nws.failWith('dropped');
 }
 
@@ -34,15 +34,20 @@ const SCENARIOS: Scenario[] = [
     name: 'offline',
     title: 'Offline, with a recent forecast',
     seed: seedAgedCache(HOUR_MS),
-    afterSeed: disconnect,
+    afterSeed: dropConnections,
   },
   {
     name: 'stale',
     title: 'Offline, with a stale forecast',
     seed: seedAgedCache(12 * HOUR_MS),
-    afterSeed: disconnect,
+    afterSeed: dropConnections,
   },
-  { name: 'no-cache', title: 'Offline, with no forecast', seed: seedWithoutCache, afterSeed: disconnect },
+  {
+    name: 'no-cache',
+    title: 'Offline, with no forecast',
+    seed: seedWithoutCache,
+    afterSeed: dropConnections,
+  },
   {
     name: 'service-down',
     title: 'The weather service is down',

@@ -9,7 +9,7 @@ import type { Scenario } from './scenario';
 const VANCOUVER = { lat: 49.17, lon: -123.14 };
 const PARIS = { lat: 48.85, lon: 2.35 };
 
-function configureAbroad(services: FakeServices, position: Coordinates) {
+function configureOutsideUs(services: FakeServices, position: Coordinates) {
   configureSampleWeather(services);
   services.location.position = position;
   services.nws.isCovered = ({ lat, lon }) => lat < 49 && lon < -60;
@@ -51,10 +51,10 @@ export const LOCATION_SCENARIOS: Scenario[] = [
     ({ location }) => (location.position = null),
   ),
   buildFirstLaunchScenario('near-border', 'First launch, just outside the US', (services) =>
-    configureAbroad(services, VANCOUVER),
+    configureOutsideUs(services, VANCOUVER),
   ),
   buildFirstLaunchScenario('outside-us', 'First launch, far outside the US', (services) =>
-    configureAbroad(services, PARIS),
+    configureOutsideUs(services, PARIS),
   ),
   {
     name: 'moved',

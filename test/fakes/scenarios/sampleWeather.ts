@@ -25,7 +25,7 @@ function getPlaceSeed({ lat, lon }: WeatherQuery) {
   );
 }
 
-function describeSky(skyCoverPct: number, stormPct: number, isDaytime: boolean) {
+function describeSampleSky(skyCoverPct: number, stormPct: number, isDaytime: boolean) {
   if (stormPct >= 40) return 'Thunderstorms';
   if (skyCoverPct > 70) return 'Mostly Cloudy';
   if (skyCoverPct > 30) return isDaytime ? 'Partly Sunny' : 'Partly Cloudy';
@@ -57,7 +57,7 @@ function buildLandHour(query: WeatherQuery): Partial<FakeHour> & { windMph: numb
     stormPct,
     precipPct: Math.round(Math.max(stormPct * 1.4, skyCoverPct / 4)),
     skyCoverPct,
-    shortForecast: describeSky(skyCoverPct, stormPct, solarHours % 24 >= 6 && solarHours % 24 < 19),
+    shortForecast: describeSampleSky(skyCoverPct, stormPct, solarHours % 24 >= 6 && solarHours % 24 < 19),
   };
 }
 

@@ -6,7 +6,7 @@ import type { LocationCache } from '@/store/state';
 import type { FakeServices } from '../fakeServices';
 import { PLACES } from '../FakeZipResolver';
 
-/** A state of the world, for the dev menu and for tests. The three steps run in this order. */
+/** A state of the environment, for the dev menu and for tests. The three steps run in this order. */
 export interface Scenario {
   /** The value of `?scenario=`. */
   name: string;

@@ -5,16 +5,16 @@ import { HOUR_MS } from '@/domain/time';
 import { PLACES } from '@test/fakes/FakeZipResolver';
 import { seedLaunch } from '@test/fakes/scenarios/scenario';
 import { AVOID_WIND, CAUTION_WIND, parseClockTime, setWeather } from '@test/support/paddling';
-import { advanceTime, getLabel, press, pullToRefresh, renderApp } from '@test/support/renderApp';
+import { advanceTime, getLabel, pressControl, pullToRefresh, renderApp } from '@test/support/renderApp';
 import { buildTornadoWarning, buildWindAdvisory } from '@test/support/sampleAlerts';
-import { getActiveLocation, skipTime } from '@test/support/testWorld';
+import { getActiveLocation, skipTime } from '@test/support/testEnvironment';
 
 const SHEET_TEXT = 'Time on the water';
 const SESSION_TEXT = 'Paddling mode on';
 
 async function openSheet(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
-  await press('Start paddling');
+  await pressControl('Start paddling');
   return app;
 }
 
@@ -23,7 +23,7 @@ function openSheetWithAvoidAtNoon() {
 }
 
 async function pressRepeatedly(name: string, pressCount: number) {
-  for (let index = 0; index < pressCount; index++) await press(name);
+  for (let index = 0; index < pressCount; index++) await pressControl(name);
 }
 
 // The sheet's mock has no portal, which makes the dialog a sibling of a modal view, and so hidden to queries.
@@ -57,8 +57,8 @@ describe('options', () => {
     await openSheet({ now: parseClockTime('19:00') });
     expect(screen.getByText('Ends at sunset')).toBeOnTheScreen();
 
-    await press(/^Switch off at sunset/, 'switch');
-    await press('Start');
+    await pressControl(/^Switch off at sunset/, 'switch');
+    await pressControl('Start');
 
     expect(screen.getByText(/^Ends 10:00\sPM, after sunset/)).toBeOnTheScreen();
   });
@@ -86,7 +86,7 @@ describe('forecast', () => {
     await openSheetWithAvoidAtNoon();
     expect(screen.getByLabelText(/^Avoid from 12\sPM\. Wind/)).toBeOnTheScreen();
 
-    await press('Decrease time on the water');
+    await pressControl('Decrease time on the water');
 
     expect(screen.getByText('Ideal the whole time')).toBeOnTheScreen();
   });
@@ -106,7 +106,7 @@ describe('forecast', () => {
     services.nws.isCovered = () => false;
     await pullToRefresh();
 
-    await press('Start paddling');
+    await pressControl('Start paddling');
 
     // Once on Now, and once in the sheet above it.
     expect(screen.getAllByText('Alerts unavailable outside the US')).toHaveLength(2);
@@ -117,7 +117,7 @@ describe('Start', () => {
   it('takes one tap into Caution, and closes the sheet', async () => {
     await openSheet({ configure: (services) => setWeather(services, { 10: CAUTION_WIND }) });
 
-    await press('Start');
+    await pressControl('Start');
 
     expect(screen.getByText(SESSION_TEXT)).toBeOnTheScreen();
     expect(screen.queryByText(SHEET_TEXT)).not.toBeOnTheScreen();
@@ -126,7 +126,7 @@ describe('Start', () => {
   it('takes a second confirmation into Avoid', async () => {
     const { store } = await openSheetWithAvoidAtNoon();
 
-    await press('Start');
+    await pressControl('Start');
     expect(store.getState().session).toBeNull();
 
     await pressInDialog('Start anyway');
@@ -135,7 +135,7 @@ describe('Start', () => {
 
   it('returns to the sheet when the confirmation is declined', async () => {
     const { store } = await openSheetWithAvoidAtNoon();
-    await press('Start');
+    await pressControl('Start');
 
     await pressInDialog('Not now');
 
@@ -151,7 +151,7 @@ describe('Start', () => {
       },
     });
 
-    await press('Start');
+    await pressControl('Start');
 
     expect(screen.getByText('Start on old data?', { includeHiddenElements: true })).toBeOnTheScreen();
   });
@@ -173,7 +173,7 @@ describe('closing', () => {
     const { services, store } = await openSheet();
 
     await act(async () =>
-      services.notifications.tap({ screen: 'Alerts', locationId: getActiveLocation(store).id }),
+      services.notifications.tapNotification({ screen: 'Alerts', locationId: getActiveLocation(store).id }),
     );
 
     expect(screen.queryByText(SHEET_TEXT, { includeHiddenElements: true })).not.toBeOnTheScreen();

@@ -7,7 +7,7 @@ import { seedSession } from '@test/fakes/scenarios/alertScenarios';
 import {
   advanceTime,
   getRatingCard,
-  press,
+  pressControl,
   renderApp,
   RETRY_WAIT_MS,
   setAppStatus,
@@ -25,9 +25,9 @@ it('shows the time left, the last check and the reminder to keep the app open', 
 it('says so when no check has succeeded', async () => {
   const { services } = await renderApp();
   services.nws.failWith('dropped');
-  await press('Start paddling');
+  await pressControl('Start paddling');
 
-  await press('Start');
+  await pressControl('Start');
   await advanceTime(RETRY_WAIT_MS);
 
   expect(screen.getByText(/^No check yet/)).toBeOnTheScreen();
@@ -36,7 +36,7 @@ it('says so when no check has succeeded', async () => {
 it('adds an hour with Extend', async () => {
   await renderApp({ seed: seedSession });
 
-  await press('Extend 1 h');
+  await pressControl('Extend 1 h');
 
   expect(screen.getByText('4 h 00 min left')).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ it('adds an hour with Extend', async () => {
 it('offers Start paddling again after Stop', async () => {
   await renderApp({ seed: seedSession });
 
-  await press('Stop');
+  await pressControl('Stop');
 
   expect(screen.queryByText('Paddling mode on')).not.toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start paddling' })).toBeOnTheScreen();
@@ -61,7 +61,7 @@ it('names the watched launch while another is on screen', async () => {
 it('says that notifications are denied, and opens the system settings', async () => {
   const { services } = await renderApp({ scenario: 'notifications-denied' });
 
-  await press(/^No notifications will be sent/);
+  await pressControl(/^No notifications will be sent/);
 
   expect(services.device.openedSettings).toBe('app');
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { PLACES } from '@test/fakes/FakeZipResolver';
 import { seedGpsLocation } from '@test/fakes/scenarios/locationScenarios';
 import { seedLaunch } from '@test/fakes/scenarios/scenario';
-import { advanceTime, press, renderApp, RETRY_WAIT_MS } from '@test/support/renderApp';
+import { advanceTime, pressControl, renderApp, RETRY_WAIT_MS } from '@test/support/renderApp';
 
 /** A session at Annapolis, which is windy from this run on, while Now shows Boulder. */
 function renderOtherLaunch() {
@@ -20,7 +20,7 @@ function renderOtherLaunch() {
 it('holds Start until the pending fix arrives', async () => {
   await renderApp({ seed: seedGpsLocation, afterSeed: ({ location }) => (location.position = null) });
 
-  await press('Start paddling');
+  await pressControl('Start paddling');
 
   expect(screen.getByRole('button', { name: 'Confirming your position' })).toBeDisabled();
 });
@@ -28,9 +28,9 @@ it('holds Start until the pending fix arrives', async () => {
 it('asks before watching a location that the phone has left', async () => {
   await renderApp({ scenario: 'moved' });
   await advanceTime(RETRY_WAIT_MS);
-  await press('Start paddling');
+  await pressControl('Start paddling');
 
-  await press('Start');
+  await pressControl('Start');
 
   expect(screen.getByText(/so Skeg would watch Annapolis, MD/)).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ it('names the launch of a warning that is not about the one on screen', async ()
 it("returns to the session's launch from its rating", async () => {
   await renderOtherLaunch();
 
-  await press(/^Where you are paddling: Avoid/);
+  await pressControl(/^Where you are paddling: Avoid/);
 
   expect(screen.getByText(/^21401 · Last updated/)).toBeOnTheScreen();
 });

@@ -7,12 +7,12 @@ import { formatPlaceName, type Place } from '@/domain/location';
 import { useActions, useServices } from '@/hooks/useAppStore';
 import { useZipLookup } from '@/hooks/useZipLookup';
 
-export type SpotMethod = 'zip' | 'position' | 'coordinates';
+export type LocationMethod = 'zip' | 'position' | 'coordinates';
 
 type FixState = Coordinates | 'locating' | 'denied' | 'unavailable';
 
-export interface LaunchSpot {
-  method: SpotMethod;
+export interface LocationInput {
+  method: LocationMethod;
   /** The text of the chosen method's field. */
   text: string;
   hasText: boolean;
@@ -24,20 +24,20 @@ export interface LaunchSpot {
   previewText: string | null;
   /** The name that the launch takes when it is given none. */
   placeName: string | null;
-  selectMethod: (method: SpotMethod) => void;
+  changeMethod: (method: LocationMethod) => void;
   setText: (text: string) => void;
 }
 
 /** Where the new launch is. Each method keeps its text while another is tried. */
-export function useLaunchSpot(): LaunchSpot {
+export function useLocationInput(): LocationInput {
   const { takeFix } = useActions();
   const { zipResolver } = useServices();
-  const [method, setMethod] = useState<SpotMethod>('zip');
+  const [method, setMethod] = useState<LocationMethod>('zip');
   const [texts, setTexts] = useState({ zip: '', position: '', coordinates: '' });
   const [fix, setFix] = useState<FixState>('locating');
   const zipLookup = useZipLookup(texts.zip);
 
-  const result = useMemo((): LaunchSpot['result'] => {
+  const result = useMemo((): LocationInput['result'] => {
     if (method === 'zip') return zipLookup.result;
     if (method === 'coordinates') return parseCoordinatesInput(texts.coordinates);
     return typeof fix === 'string' ? rejectInput('Your position is not known yet.') : acceptInput(fix);
@@ -49,7 +49,7 @@ export function useLaunchSpot(): LaunchSpot {
     return place ? formatPlaceName(place) : null;
   }, [result, zipResolver]);
 
-  const selectMethod = (newMethod: SpotMethod): void => {
+  const changeMethod = (newMethod: LocationMethod): void => {
     setMethod(newMethod);
     if (newMethod !== 'position') return;
     setFix('locating');
@@ -68,7 +68,7 @@ export function useLaunchSpot(): LaunchSpot {
     typingError: method === 'zip' && !zipLookup.isUnfinished ? getInputError(result) : null,
     previewText: method === 'zip' ? placeName : pointText,
     placeName,
-    selectMethod,
+    changeMethod,
     setText: (text) => setTexts({ ...texts, [method]: text }),
   };
 }

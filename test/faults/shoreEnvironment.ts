@@ -3,7 +3,7 @@ import { buildAlertFeature } from '../fakes/nws/alertBodies';
 import { buildStation } from '../fakes/nws/stationBodies';
 import { isOnBay } from '../fakes/scenarios/scenario';
 
-// Short, because several hundred tests build this world.
+// Short, because several hundred tests build this environment.
 const FORECAST_HOUR_COUNT = 30;
 
 /** An open-water launch at which every endpoint has something to lose. */

@@ -8,14 +8,14 @@ import { applyScenario, type Scenario } from '../fakes/scenarios/scenario';
 /** Friday 9:41 AM in Annapolis. */
 export const TEST_NOW = Date.parse('2027-05-28T13:41:00Z');
 
-export interface WorldOptions extends Partial<Scenario> {
+export interface EnvironmentOptions extends Partial<Scenario> {
   now?: number | string;
   /** The name of a dev menu scenario. The other options replace its steps. */
   scenario?: string;
 }
 
 /** Advances the fake timers until `promise` settles, for work that waits on a retry or a timeout. */
-export async function settle<Value>(promise: Promise<Value>): Promise<Value> {
+export async function advanceUntilSettled<Value>(promise: Promise<Value>): Promise<Value> {
   let isSettled = false;
   const markSettled = () => (isSettled = true);
   promise.then(markSettled, markSettled);
@@ -25,10 +25,10 @@ export async function settle<Value>(promise: Promise<Value>): Promise<Value> {
 }
 
 /** Installs fake timers at `now`, and returns stand-ins with calm weather and Annapolis in storage. */
-export async function createWorld({ now = TEST_NOW, scenario, ...steps }: WorldOptions = {}) {
+export async function createTestEnvironment({ now = TEST_NOW, scenario, ...steps }: EnvironmentOptions = {}) {
   jest.useFakeTimers({ now: new Date(now) });
   const services = createFakeServices();
-  await settle(
+  await advanceUntilSettled(
     applyScenario(
       { name: 'test', title: 'Test', ...(scenario && getScenario(scenario)), ...steps },
       services,
@@ -38,9 +38,9 @@ export async function createWorld({ now = TEST_NOW, scenario, ...steps }: WorldO
   return services;
 }
 
-/** A world and a hydrated store with no UI. A second `createAppStore(services)` simulates a restart. */
-export async function createTestStore(options?: WorldOptions) {
-  const services = await createWorld(options);
+/** A test environment and a hydrated store with no UI. A second `createAppStore(services)` simulates a restart. */
+export async function createTestStore(options?: EnvironmentOptions) {
+  const services = await createTestEnvironment(options);
   const store = createAppStore(services);
   await store.actions.hydrate();
   return { services, store };

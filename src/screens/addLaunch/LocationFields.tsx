@@ -12,49 +12,49 @@ import { PositionFailureNotice } from '@/components/PositionFailureNotice';
 import { TextField } from '@/components/TextField';
 import { COORDINATES_EXAMPLE } from '@/domain/coordinates/anglePair';
 
-import type { LaunchSpot, SpotMethod } from './useLaunchSpot';
+import type { LocationInput, LocationMethod } from './useLocationInput';
 
-const HINTS: Record<SpotMethod, string> = {
+const HINTS: Record<LocationMethod, string> = {
   zip: 'The forecast is for the middle of the ZIP. Coordinates can put it right at the ramp.',
   position: 'The launch stays at this spot when you leave.',
   coordinates: 'Drop a pin in your map app, then paste its coordinates or its link.',
 };
 
-function PositionStatus({ spot }: { spot: LaunchSpot }): ReactElement | null {
-  if (typeof spot.fix !== 'string') return null;
-  if (spot.fix === 'locating') return <LocatingIndicator />;
+function PositionStatus({ input }: { input: LocationInput }): ReactElement | null {
+  if (typeof input.fix !== 'string') return null;
+  if (input.fix === 'locating') return <LocatingIndicator />;
   return (
     <>
-      <PositionFailureNotice failure={spot.fix} />
+      <PositionFailureNotice failure={input.fix} />
       <Button
         label="Try again"
         icon={LocateFixed}
         variant="outline"
         isSmall
-        onPress={() => spot.selectMethod('position')}
+        onPress={() => input.changeMethod('position')}
       />
     </>
   );
 }
 
-interface SpotFieldsProps {
-  spot: LaunchSpot;
+interface LocationFieldsProps {
+  input: LocationInput;
   errorMessage: string | null;
 }
 
-export function SpotFields({ spot, errorMessage }: SpotFieldsProps): ReactElement {
+export function LocationFields({ input, errorMessage }: LocationFieldsProps): ReactElement {
   const fieldProps = {
-    value: spot.text,
-    onChangeText: spot.setText,
+    value: input.text,
+    onChangeText: input.setText,
     errorMessage,
     returnKeyType: 'done',
   } as const;
   return (
     <View style={layout.stack}>
-      {spot.method === 'zip' && (
+      {input.method === 'zip' && (
         <TextField {...fieldProps} label="ZIP code" inputMode="numeric" autoComplete="postal-code" />
       )}
-      {spot.method === 'coordinates' && (
+      {input.method === 'coordinates' && (
         <TextField
           {...fieldProps}
           label="Latitude, longitude"
@@ -63,11 +63,11 @@ export function SpotFields({ spot, errorMessage }: SpotFieldsProps): ReactElemen
           autoCorrect={false}
         />
       )}
-      {spot.method === 'position' && <PositionStatus spot={spot} />}
-      {spot.previewText !== null && <PlacePreview text={spot.previewText} />}
-      {spot.method === 'position' && errorMessage !== null && <FieldError message={errorMessage} />}
+      {input.method === 'position' && <PositionStatus input={input} />}
+      {input.previewText !== null && <PlacePreview text={input.previewText} />}
+      {input.method === 'position' && errorMessage !== null && <FieldError message={errorMessage} />}
       <AppText variant="detail" isSecondary>
-        {HINTS[spot.method]}
+        {HINTS[input.method]}
       </AppText>
     </View>
   );
