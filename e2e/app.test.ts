@@ -80,7 +80,8 @@ it('switches scenario from the menu', () =>
 
     await switchScenario(page, 'avoid');
 
-    await page.getByRole('button', { name: /^Right now: Avoid/ }).waitFor();
+    const ratingCard = page.getByRole('button', { name: RATING_CARD });
+    assert.match(await readLabel(ratingCard), /^Right now: Avoid/);
   }));
 
 it("lists a paddling session's notifications in the dev panel", () =>
@@ -95,7 +96,10 @@ it("lists a paddling session's notifications in the dev panel", () =>
     await pressControl(page, 'Stop');
 
     await pressControl(page, 'Notifications: 1 sent · 0 scheduled');
-    await waitForText(page, 'You stopped it. Skeg is no longer watching conditions.');
+    assert.equal(
+      await page.getByText(/^You stopped it/).textContent(),
+      'You stopped it. Skeg is no longer watching conditions.',
+    );
   }));
 
 describe('the dev menu', () => {
@@ -172,13 +176,15 @@ if (contractDataDirectory) {
       }));
 
     it('has no pressure trend from a single reading', () =>
-      runOnRecordedNow((page) => page.getByLabel('Pressure: Not available').waitFor()));
+      runOnRecordedNow(async (page) => {
+        assert.equal(await readLabel(page.getByLabel(/^Pressure: /)), 'Pressure: Not available');
+      }));
 
     it('agrees in Hour Detail', () =>
       runOnRecordedNow(async (page) => {
         await pressControl(page, RATING_CARD);
 
-        await page.getByLabel(/^Gusts 22\smph: Avoid/).waitFor();
+        assert.match(await readLabel(page.getByLabel(/^Gusts \d+\smph: /)), /^Gusts 22 mph: Avoid/);
       }));
   });
 }

@@ -14,7 +14,6 @@ const SCREENS = [
   { name: 'Now', scenario: 'alerts' },
   { name: 'Now with no forecast', scenario: 'no-cache' },
   { name: 'Now during a session', scenario: 'notifications-denied' },
-  { name: 'the warning bar', scenario: 'worsening', buttons: ['Refresh'], requiredButton: /^Dismiss Avoid/ },
   {
     name: 'the paddling sheet and its confirmation',
     scenario: 'avoid',
@@ -58,12 +57,11 @@ function listDefects({ type, props }) {
 
 it.each(SCREENS)(
   'gives every control on $name a role, label, state and 48 pt height',
-  async ({ scenario, tab, buttons = [], requiredButton }) => {
+  async ({ scenario, tab, buttons = [] }) => {
     await renderApp({ scenario });
     await advanceTime(RETRY_WAIT_MS);
     if (tab) await openTab(tab);
     for (const name of buttons) await pressControl(name);
-    if (requiredButton) screen.getByRole('button', { name: requiredButton });
 
     const controls = listControls();
 
@@ -71,3 +69,13 @@ it.each(SCREENS)(
     expect(controls.flatMap(listDefects)).toEqual([]);
   },
 );
+
+it('gives every control on the warning bar a role, label, state and 48 pt height', async () => {
+  await renderApp({ scenario: 'worsening' });
+  await advanceTime(RETRY_WAIT_MS);
+
+  await pressControl('Refresh');
+
+  expect(screen.getByRole('button', { name: /^Dismiss Avoid/ })).toBeOnTheScreen();
+  expect(listControls().flatMap(listDefects)).toEqual([]);
+});

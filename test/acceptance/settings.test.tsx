@@ -51,15 +51,22 @@ describe('with the device in dark mode', () => {
   beforeEach(() => jest.mocked(useColorScheme).mockReturnValue('dark'));
   afterEach(() => jest.mocked(useColorScheme).mockReturnValue('light'));
 
-  it('acceptance check 11: Light, then System, switches the colors', async () => {
+  it('acceptance check 11: Light switches to the light colors', async () => {
     const { services } = await renderCautionHour();
 
     await switchTheme('Light');
+
     expect(screen.getByText('Annapolis, MD')).toHaveStyle({ color: PALETTES.light.primaryText });
     expect(getWindTile()).toHaveStyle({ backgroundColor: PALETTES.light.tones.Caution.tint });
     expect(services.device.theme).toBe('light');
+  });
+
+  it('acceptance check 11: System after Light switches back to the dark colors', async () => {
+    const { services } = await renderCautionHour();
+    await switchTheme('Light');
 
     await switchTheme('System');
+
     expect(screen.getByText('Annapolis, MD')).toHaveStyle({ color: PALETTES.dark.primaryText });
     expect(getWindTile()).toHaveStyle({ backgroundColor: PALETTES.dark.tones.Caution.tint });
     expect(services.device.theme).toBe('system');

@@ -28,6 +28,12 @@ async function openWithNoAlerts() {
   return app;
 }
 
+async function renderFailedCheck() {
+  const app = await renderApp({ scenario: 'alerts-failed' });
+  await advanceTime(RETRY_WAIT_MS);
+  return app;
+}
+
 // Alerts are built before the app renders, relative to the clock.
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 
@@ -61,9 +67,14 @@ describe('an alert', () => {
       expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
-  it("is named in Now's sentence and in Hour Detail", async () => {
+  it("is named in Now's sentence", async () => {
     await renderApp({ configure: ({ nws }) => (nws.landAlerts = [buildTornadoWarning()]) });
+
     expect(getLabel(getRatingCard())).toMatch(/^Right now: Avoid\. .*Tornado Warning/);
+  });
+
+  it('is named in Hour Detail', async () => {
+    await renderApp({ configure: ({ nws }) => (nws.landAlerts = [buildTornadoWarning()]) });
 
     await pressControl(/^10\sAM: /);
 
@@ -89,20 +100,38 @@ describe('states', () => {
     expect(screen.queryByText(NO_ALERTS_TEXT)).not.toBeOnTheScreen();
   });
 
-  it('shows a failed request with the last successful time, on Now too, and never the empty state', async () => {
-    await renderApp({ scenario: 'alerts-failed' });
-    await advanceTime(RETRY_WAIT_MS);
-    expect(screen.queryByText(NO_ALERTS_TEXT)).not.toBeOnTheScreen();
+  it('shows a failed request on Now, with the last successful time', async () => {
+    await renderFailedCheck();
 
-    await pressControl(/^Couldn't check alerts\. Last checked 8:41\sAM/);
+    expect(
+      screen.getByRole('button', { name: /^Couldn't check alerts\. Last checked 8:41\sAM/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('never shows the empty state on Now after a failed request', async () => {
+    await renderFailedCheck();
+
+    expect(screen.queryByText(NO_ALERTS_TEXT)).not.toBeOnTheScreen();
+  });
+
+  it('shows the last successful time after a failed request', async () => {
+    await renderFailedCheck();
+
+    await pressControl(/^Couldn't check alerts/);
 
     expect(screen.getByText(/^Last checked 8:41\sAM/)).toBeOnTheScreen();
+  });
+
+  it('never shows the empty state after a failed request', async () => {
+    await renderFailedCheck();
+
+    await pressControl(/^Couldn't check alerts/);
+
     expect(screen.queryByText(NO_ALERTS_TEXT)).not.toBeOnTheScreen();
   });
 
   it('recovers with Try again', async () => {
-    const { services } = await renderApp({ scenario: 'alerts-failed' });
-    await advanceTime(RETRY_WAIT_MS);
+    const { services } = await renderFailedCheck();
     await pressControl(/^Couldn't check alerts/);
     services.nws.clearFailures();
 
