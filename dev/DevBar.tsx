@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { layout } from '@/components/layout';
 import { useResolvedColorScheme } from '@/hooks/useAppColorScheme';
-import { ColorSchemeContext, SPACING, usePalette } from '@/theme';
+import { ColorSchemeContext, DENSE_SPACING, SPACING, usePalette } from '@/theme';
 import type { Scenario } from '@test/fakes/scenarios/scenario';
 
 import { NotificationPanel, ScenarioPanel } from './DevPanels';
@@ -82,5 +82,5 @@ export function ThemedDevBar(props: DevBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
-  button: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs + 2 },
+  button: { paddingHorizontal: SPACING.lg, paddingVertical: DENSE_SPACING.sm },
 });

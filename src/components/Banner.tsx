@@ -3,7 +3,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SIZES, SPACING, type Tone, usePalette, withOpacity } from '@/theme';
+import {
+  DENSE_SPACING,
+  RADIUS,
+  SIZES,
+  SPACING,
+  TEXT_SPACING,
+  type Tone,
+  usePalette,
+  withOpacity,
+} from '@/theme';
 
 import { AppText } from './AppText';
 import { layout } from './layout';
@@ -61,8 +70,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: SPACING.lg - 2,
-    paddingVertical: SPACING.sm + 1,
+    paddingHorizontal: DENSE_SPACING.lg,
+    paddingVertical: TEXT_SPACING.inset,
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Rating } from '@/domain/rating';
-import { getTone, RADIUS, SIZES, SPACING, usePalette } from '@/theme';
+import { DENSE_SPACING, getTone, RADIUS, SIZES, SPACING, usePalette } from '@/theme';
 
 import { AppText } from './AppText';
 import { layout } from './layout';
@@ -20,7 +20,7 @@ export const RATING_ICONS: Record<Rating, LucideIcon> = {
   Avoid: OctagonX,
 };
 
-/** The rating as a screen reader says it, since it cannot see the grey. */
+/** The rating as a screen reader says it, since it cannot see the gray. */
 export function describeRating(rating: Rating | null, isStale: boolean): string {
   if (rating === null) return NO_FORECAST_TEXT;
   return isStale ? `${rating}, stale` : rating;
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingLeft: SPACING.sm,
-    paddingRight: SPACING.sm + 2,
+    paddingRight: DENSE_SPACING.md,
     paddingVertical: 3,
     borderRadius: RADIUS.full,
   },

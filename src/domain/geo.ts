@@ -33,7 +33,7 @@ export function offsetCoordinates(origin: Coordinates, bearingDeg: number, dista
   return { lat: origin.lat + distanceDeg * Math.cos(bearing), lon: ((lon + 540) % 360) - 180 };
 }
 
-/** Three decimals is about 100 m: enough for a forecast, and all that leaves the phone. */
+/** Three decimals is about 100 m, enough for a forecast. ZIP points skip this, and are sent with four. */
 export function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
   return { lat: roundTo(lat, 3), lon: roundTo(lon, 3) };
 }

@@ -1,6 +1,6 @@
 import type { Rating } from '@/domain/rating';
 
-/** A rating's color family, or the grey that replaces it when the data is stale or missing. */
+/** A rating's color family, or the gray that replaces it when the data is stale or missing. */
 export type Tone = Rating | 'Stale';
 
 interface ToneColors {

@@ -20,7 +20,7 @@ import { Touchable } from '@/components/Touchable';
 import type { RatedAlert } from '@/domain/alerts';
 import { formatAlertPeriod } from '@/domain/alertText';
 import type { Instant } from '@/domain/time';
-import { getTone, RADIUS, SIZES, SPACING, usePalette } from '@/theme';
+import { DENSE_SPACING, getTone, RADIUS, SIZES, SPACING, usePalette } from '@/theme';
 
 import { listAlertSections } from './alertSections';
 
@@ -108,7 +108,7 @@ export function AlertCard({ alert, timeZone, now }: AlertCardProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.lg - 2 },
+  card: { paddingVertical: DENSE_SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   disc: { width: 42, height: 42, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.full },
   footer: { rowGap: SPACING.xs },

@@ -6,7 +6,7 @@ import { ListCard, SectionCaption } from '@/components/Card';
 import type { DayForecast } from '@/domain/forecast';
 import { suggestLures } from '@/domain/lures';
 import type { SkyBand } from '@/domain/lureTable';
-import { SPACING } from '@/theme';
+import { DENSE_SPACING } from '@/theme';
 
 const SKY_NAMES: Record<SkyBand, string> = {
   clear: 'clear',
@@ -40,5 +40,5 @@ export function LureList({ day }: { day: DayForecast }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.sm + 2 },
+  row: { paddingVertical: DENSE_SPACING.md },
 });

@@ -7,7 +7,7 @@ import { layout } from '@/components/layout';
 import type { BiteDay } from '@/domain/bite';
 import { getLitFraction, getMoonPhaseName } from '@/domain/moonPhase';
 import { useIsCompact } from '@/hooks/useIsCompact';
-import { ARTWORK_COLORS, RADIUS, SPACING, withOpacity } from '@/theme';
+import { ARTWORK_COLORS, DENSE_SPACING, RADIUS, SPACING, TEXT_SPACING, withOpacity } from '@/theme';
 
 import { MoonDisc } from './MoonDisc';
 
@@ -85,11 +85,11 @@ export function ScoreCard({ biteDay, dayName, lat }: ScoreCardProps): ReactEleme
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.ratingCard },
-  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs + 2 },
+  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: DENSE_SPACING.sm },
   reason: {
     flexShrink: 1,
-    paddingHorizontal: SPACING.sm + 1,
-    paddingVertical: SPACING.xs + 1,
+    paddingHorizontal: TEXT_SPACING.inset,
+    paddingVertical: TEXT_SPACING.line,
     borderRadius: RADIUS.full,
     backgroundColor: withOpacity(onNight, 0.16),
   },

@@ -9,7 +9,7 @@ import { describeRating, RatingPill } from '@/components/RatingPill';
 import type { RatedHour } from '@/domain/rateHour';
 import { useNow } from '@/hooks/useNow';
 import { useLimits, useUnits } from '@/hooks/usePreferences';
-import { SIZES, SPACING, usePalette } from '@/theme';
+import { SIZES, SPACING, TEXT_SPACING, usePalette } from '@/theme';
 
 import { type FactorRow, listFactorRows } from './factorRows';
 import { LimitTrack } from './LimitTrack';
@@ -61,6 +61,6 @@ export function FactorList({ hour, timeZone, isStale }: FactorListProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  item: { gap: SPACING.xs + 1, paddingVertical: SPACING.md },
+  item: { gap: TEXT_SPACING.line, paddingVertical: SPACING.md },
   value: { flexShrink: 1, marginLeft: 'auto' },
 });

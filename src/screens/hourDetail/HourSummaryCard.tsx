@@ -9,7 +9,7 @@ import { summarizeCauses } from '@/domain/factorText';
 import type { RatedHour } from '@/domain/rateHour';
 import { getPreciseValue, MISSING_VALUE_TEXT } from '@/domain/units';
 import { useUnits } from '@/hooks/usePreferences';
-import { getTone, SPACING, usePalette } from '@/theme';
+import { DENSE_SPACING, getTone, usePalette } from '@/theme';
 
 interface HourSummaryCardProps {
   hour: RatedHour;
@@ -56,5 +56,5 @@ export function HourSummaryCard({ hour, isStale }: HourSummaryCardProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingHorizontal: SPACING.lg + 2, paddingVertical: SPACING.md + 2 },
+  card: { gap: 2, paddingHorizontal: DENSE_SPACING.xl, paddingVertical: DENSE_SPACING.lg },
 });

@@ -19,7 +19,7 @@ import {
 } from '@/domain/units';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useUnits } from '@/hooks/usePreferences';
-import { getTone, RADIUS, SPACING, usePalette, withOpacity } from '@/theme';
+import { DENSE_SPACING, getTone, RADIUS, SPACING, usePalette, withOpacity } from '@/theme';
 
 const FEELS_KIND_CAPTIONS: Record<FeelsKind, string> = { windChill: 'chill', heatIndex: 'heat', air: 'air' };
 
@@ -101,7 +101,7 @@ function FactorTile({ tile, hour, isStale }: FactorTilesProps & { tile: Tile }):
   );
 }
 
-/** The specification's four factors, each in its own rating's color. */
+/** Wind, gusts, storm chance and feels-like, each in its own rating's color. */
 export function FactorTiles({ hour, isStale }: FactorTilesProps): ReactElement {
   return (
     <View style={styles.row}>
@@ -118,9 +118,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '21%',
     gap: 1,
-    paddingLeft: SPACING.sm + 2,
+    paddingLeft: DENSE_SPACING.md,
     paddingRight: SPACING.sm - 1,
-    paddingVertical: SPACING.sm + 2,
+    paddingVertical: DENSE_SPACING.md,
     borderRadius: RADIUS.card - 2,
     borderWidth: 1,
   },

@@ -12,7 +12,16 @@ import type { HourSlot } from '@/domain/rateForecast';
 import { formatTime } from '@/domain/timeText';
 import { formatNumber, getUnitSymbol, type UnitSystem } from '@/domain/units';
 import { useUnits } from '@/hooks/usePreferences';
-import { getTone, RADIUS, SIZES, SPACING, usePalette, withOpacity } from '@/theme';
+import {
+  DENSE_SPACING,
+  getTone,
+  RADIUS,
+  SIZES,
+  SPACING,
+  TEXT_SPACING,
+  usePalette,
+  withOpacity,
+} from '@/theme';
 
 function describeHour({ rated, isNight }: HourSlot, isStale: boolean, units: UnitSystem): string {
   const speedUnit = getUnitSymbol('speed', units);
@@ -60,7 +69,7 @@ function HourColumn({ slot, timeLabel, isStale }: HourColumnProps): ReactElement
         <RatingIcon
           rating={rated?.rating ?? null}
           color={isDimmed ? tone.text : tone.onFill}
-          size={SIZES.iconSmall + 2}
+          size={SIZES.iconDense}
         />
       </View>
       <AppText variant="detailStrong">
@@ -105,10 +114,10 @@ export function HourStrip({ slots, timeZone, isStale }: HourStripProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingHorizontal: 0, paddingBottom: SPACING.sm + 2, overflow: 'hidden' },
-  header: { paddingHorizontal: SPACING.lg - 2 },
-  columns: { paddingHorizontal: SPACING.sm - 2 },
-  column: { minWidth: 54, alignItems: 'center', gap: SPACING.xs + 1, paddingHorizontal: SPACING.xs },
+  card: { gap: SPACING.sm, paddingHorizontal: 0, paddingBottom: DENSE_SPACING.md, overflow: 'hidden' },
+  header: { paddingHorizontal: DENSE_SPACING.lg },
+  columns: { paddingHorizontal: DENSE_SPACING.sm },
+  column: { minWidth: 54, alignItems: 'center', gap: TEXT_SPACING.line, paddingHorizontal: SPACING.xs },
   chip: {
     alignSelf: 'stretch',
     height: 30,

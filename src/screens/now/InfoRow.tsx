@@ -25,7 +25,7 @@ import { useCurrentPressure } from '@/hooks/useForecast';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useUnits } from '@/hooks/usePreferences';
 import type { RatedForecast } from '@/store/selectors/forecast';
-import { SIZES, SPACING, usePalette } from '@/theme';
+import { DENSE_SPACING, SIZES, SPACING, usePalette } from '@/theme';
 
 const TREND_ICONS: Record<PressureTrend, LucideIcon> = {
   rising: ArrowUpRight,
@@ -71,7 +71,7 @@ function ReadingText({
         {title}
       </AppText>
       <View style={layout.tightRow}>
-        {Icon && <Icon size={SIZES.iconSmall + 2} color={accent} />}
+        {Icon && <Icon size={SIZES.iconDense} color={accent} />}
         <AppText variant="detailStrong" color={isLink ? accent : undefined} style={layout.shrink}>
           {value}
         </AppText>
@@ -122,7 +122,7 @@ export function InfoRow({ location, forecast }: InfoRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.lg - 2, paddingVertical: SPACING.xs + 2 },
+  card: { paddingHorizontal: DENSE_SPACING.lg, paddingVertical: DENSE_SPACING.sm },
   columns: { flexDirection: 'row', gap: SPACING.md },
   cell: { flex: 1, justifyContent: 'center', gap: 2 },
   stackedCell: {

@@ -22,7 +22,7 @@ import { useForecastStatus } from '@/hooks/useForecast';
 import { useLimits, useUnits } from '@/hooks/usePreferences';
 import { useSessionLocationId } from '@/hooks/useSession';
 import type { RatedForecast } from '@/store/selectors/forecast';
-import { getTone, RADIUS, SPACING, usePalette } from '@/theme';
+import { DENSE_SPACING, getTone, RADIUS, SPACING, usePalette } from '@/theme';
 
 import { RATING_WATER_HEIGHT, RatingWater } from './RatingWater';
 
@@ -109,7 +109,7 @@ export function RatingCard({ location, forecast, onPress }: RatingCardProps): Re
 const styles = StyleSheet.create({
   card: {
     minHeight: 200,
-    paddingHorizontal: SPACING.lg + 2,
+    paddingHorizontal: DENSE_SPACING.xl,
     paddingBottom: RATING_WATER_HEIGHT + SPACING.lg,
   },
   rating: { marginTop: SPACING.xs },

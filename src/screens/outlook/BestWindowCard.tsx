@@ -12,7 +12,7 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useRecommendedInterval } from '@/hooks/useRecommendedInterval';
 import type { RatedForecast } from '@/store/selectors/forecast';
-import { getTone, SPACING, usePalette } from '@/theme';
+import { DENSE_SPACING, getTone, usePalette } from '@/theme';
 
 import { TripLengthButton } from './TripLengthButton';
 
@@ -103,5 +103,5 @@ export function BestWindowCard({ forecast, timeZone, onOpenDay }: BestWindowCard
 }
 
 const styles = StyleSheet.create({
-  title: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm - 2, marginVertical: 2 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', columnGap: DENSE_SPACING.sm, marginVertical: 2 },
 });

@@ -19,7 +19,7 @@ import { containsInstant, type Instant } from '@/domain/time';
 import { formatWeekday } from '@/domain/timeText';
 import { formatDegrees, formatQuantity, type UnitSystem } from '@/domain/units';
 import { useUnits } from '@/hooks/usePreferences';
-import { SIZES, SPACING, usePalette } from '@/theme';
+import { DENSE_SPACING, SIZES, TEXT_SPACING, usePalette } from '@/theme';
 
 import { SunTimes } from './SunTimes';
 
@@ -111,5 +111,5 @@ export function DayRow({ day, timeZone, currentHourStart, isStale, onPress }: Da
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs + 1, paddingHorizontal: SPACING.lg - 2 },
+  card: { gap: TEXT_SPACING.line, paddingHorizontal: DENSE_SPACING.lg },
 });

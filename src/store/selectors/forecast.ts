@@ -27,7 +27,7 @@ export interface RatedForecast {
   currentHourStart: Instant;
   /** Some hour from the current one on has a forecast. */
   hasForecast: boolean;
-  /** Ratings must be shown grey and marked stale. */
+  /** Ratings must be shown gray and marked stale. */
   isStale: boolean;
   /** The time from which a stale forecast's age is counted; `null` unless `isStale`. */
   staleSince: Instant | null;

@@ -21,7 +21,7 @@ import { useActiveLocation } from '@/hooks/useLocations';
 import { useNow } from '@/hooks/useNow';
 import { useActiveSession } from '@/hooks/useSession';
 import { selectWatchedLocation } from '@/store/selectors/locations';
-import { getTone, RADIUS, SPACING, usePalette } from '@/theme';
+import { DENSE_SPACING, getTone, RADIUS, SPACING, usePalette } from '@/theme';
 
 interface CountdownProps {
   session: PaddleSession;
@@ -110,7 +110,7 @@ export function SessionBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingHorizontal: SPACING.lg - 2, borderWidth: 2 },
+  card: { gap: SPACING.sm, paddingHorizontal: DENSE_SPACING.lg, borderWidth: 2 },
   heading: { marginBottom: -SPACING.xs },
   track: { height: 6, borderRadius: RADIUS.full },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
